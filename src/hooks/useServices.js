@@ -32,15 +32,19 @@ import { createContext, useContext } from 'react';
  *   writeText: (path: string, text: string) => Promise<void>,
  *   deleteFile: (path: string) => Promise<void>,
  *   listFileNames: (directoryPath: string) => Promise<string[]>,
+ *   getUri: (path: string) => string,
  *   importFile: (sourceUri: string, path: string) => Promise<string>,
  *   createUploadPart: (file: LocalFile) => Promise<unknown>,
  *   downloadFile: (url: string, fileName: string, headers?: object) => Promise<string>,
  * }} files Paths are relative to the document directory, and parent directories are created.
- *   `writeText` is atomic. `importFile` and `downloadFile` resolve to the new file's URI.
+ *   `writeText` is atomic. `importFile` and `downloadFile` resolve to the new file's URI. Store
+ *   paths, not URIs, because iOS moves the document directory when the app is updated.
  * @property {{
  *   getIsOnline: () => Promise<boolean>,
  *   subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe,
- * }} network
+ *   httpAdapter?: import('axios').AxiosAdapter,
+ *   createSocket: typeof import('socket.io-client').io,
+ * }} network Without `httpAdapter`, axios uses its default adapter.
  * @property {{
  *   getPermission: () => Promise<PermissionStatus>,
  *   requestPermission: () => Promise<PermissionStatus>,
