@@ -1,0 +1,2 @@
+export { ThemeProvider, useStyles, useTheme } from './ThemeProvider';
+export { useAppFonts } from './useAppFonts';
