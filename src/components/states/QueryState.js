@@ -11,9 +11,10 @@ const ACCESS_LOST_STATUSES = [403, 404];
  *   children: (data: any) => React.ReactNode }} props `query` is an RTK Query hook's result.
  */
 export function QueryState({ query, skeleton = <Skeleton />, children }) {
-  const { data, currentData, error, isError, refetch } = query;
+  const { data, error, refetch } = query;
   // After an error, `data` may belong to the previous arguments.
-  if (isError && (currentData === undefined || ACCESS_LOST_STATUSES.includes(error.status))) {
+  const currentData = 'currentData' in query ? query.currentData : data;
+  if (error && (currentData === undefined || ACCESS_LOST_STATUSES.includes(error.status))) {
     return <ErrorState error={error} onRetry={refetch} />;
   }
   return data === undefined ? skeleton : children(data);

@@ -14,6 +14,7 @@ import outbox from './outbox.json';
 import portal from './portal.json';
 import schedule from './schedule.json';
 import settings from './settings.json';
+import shell from './shell.json';
 import shifts from './shifts.json';
 import sites from './sites.json';
 import staff from './staff.json';
@@ -38,6 +39,7 @@ export const de = {
   portal,
   schedule,
   settings,
+  shell,
   shifts,
   sites,
   staff,
