@@ -32,6 +32,7 @@ export function createFakeServices({ apiUrl, storage = createMemoryStorage() }) 
     localization: {
       getLanguageTag: () => simulator.getState().languageTag,
       getTimeZone: () => simulator.getState().timeZone,
+      subscribe: (listener) => simulator.subscribeToKey('languageTag', listener),
     },
     secureStore: createFakeSecureStore(storage),
     files: createFakeFiles(storage, network.httpAdapter),

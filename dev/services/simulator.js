@@ -1,5 +1,8 @@
 import axios from 'axios';
 
+import { saveTokens } from '../../src/api/tokenStorage';
+
+import { createFakeSecureStore } from './files';
 import { createSimulatorState } from './simulatorState';
 
 const CLOCK_TOLERANCE_MS = 1000;
@@ -59,6 +62,17 @@ export function createSimulator({ apiUrl, storage }) {
     showDueNotifications();
   }
 
+  function restartApp() {
+    setState({ launchCount: getState().launchCount + 1 });
+  }
+
+  /** Restarts the app signed in as another user, without the sign-in screen. */
+  async function switchAccount({ email, password }) {
+    const { data: tokens } = await serverClient.post('/auth/login', { email, password });
+    await saveTokens(createFakeSecureStore(storage), tokens);
+    restartApp();
+  }
+
   function tapNotification(id) {
     const { notifications } = getState();
     const tappedNotification = notifications.find((notification) => notification.id === id);
@@ -72,6 +86,8 @@ export function createSimulator({ apiUrl, storage }) {
     getTime,
     syncClock,
     setTime,
+    restartApp,
+    switchAccount,
     setOnline: (isOnline) => setState({ isOnline }),
     /** Takes `{ lat, lng }` and optionally `accuracy_m` and `mock_location`, or null for no fix. */
     setPosition: (position) =>
@@ -88,6 +104,7 @@ export function createSimulator({ apiUrl, storage }) {
     openUrl: urlEmitter.emit,
     subscribeToUrls: urlEmitter.subscribe,
     tapNotification,
+    tapPush: tapEmitter.emit,
     subscribeToTaps: tapEmitter.subscribe,
   };
 }

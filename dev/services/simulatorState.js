@@ -24,6 +24,7 @@ const INITIAL_SESSION_STATE = {
   initialUrl: null,
 
   // What the app is doing now.
+  launchCount: 0,
   isNfcReading: false,
   isQrScannerOpen: false,
   isSirenOn: false,

@@ -21,7 +21,11 @@ import { createContext, useContext } from 'react';
  * @property {{ getTime: () => number }} clock Epoch milliseconds.
  * @property {{ createUuid: () => string, computeSha256: (text: string) => Promise<string> }} crypto
  *   The digest is lowercase hexadecimal.
- * @property {{ getLanguageTag: () => string, getTimeZone: () => string }} localization
+ * @property {{
+ *   getLanguageTag: () => string,
+ *   getTimeZone: () => string,
+ *   subscribe: (listener: () => void) => Unsubscribe,
+ * }} localization `listener` is called when the system language may have changed.
  * @property {{
  *   getItem: (key: string) => Promise<string | null>,
  *   setItem: (key: string, value: string) => Promise<void>,
@@ -37,7 +41,8 @@ import { createContext, useContext } from 'react';
  *   createUploadPart: (file: LocalFile) => Promise<unknown>,
  *   downloadFile: (url: string, fileName: string, headers?: object) => Promise<string>,
  * }} files Paths are relative to the document directory, and parent directories are created.
- *   `writeText` is atomic. `importFile` and `downloadFile` resolve to the new file's URI. Store
+ *   `writeText` is atomic. A missing file or directory is not an error.
+ *   `importFile` and `downloadFile` resolve to the new file's URI. Store
  *   paths, not URIs, because iOS moves the document directory when the app is updated.
  * @property {{
  *   getIsOnline: () => Promise<boolean>,

@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, useColorScheme, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+
+import { useTheme } from '../../../src/theme';
 
 import { fitViewport, projectToCoordinates, projectToPixel } from './projection';
 import { buildStreetPaths, GRID_ROTATION_DEGREES } from './streetPaths';
@@ -54,7 +56,7 @@ function Marker({ marker, viewport }) {
 }
 
 export function FakeMapView({ markers, center, onPress, style }) {
-  const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const palette = PALETTES[useTheme().isDark ? 'dark' : 'light'];
   const [size, setSize] = useState(INITIAL_SIZE);
   const viewport = fitViewport(markers.length === 0 && center ? [center] : markers, size);
 
