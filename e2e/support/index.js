@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export { COMPANY_TIME_ZONE, createEmail, SITE_POSITION } from './company';
+export { test } from './fixtures';
+export { confirmPicker } from './phone';
+export { captureScreen } from './screenshots';

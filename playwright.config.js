@@ -1,0 +1,43 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const { defineConfig } = require('@playwright/test');
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Undefined makes Playwright use the browser that `npx playwright install` downloads. */
+function findChromium() {
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidatePaths = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  return process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+}
+
+module.exports = defineConfig({
+  globalSetup: './e2e/support/globalSetup.js',
+  forbidOnly: Boolean(process.env.CI),
+  workers: '50%',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-gpu',
+        '--disable-quic',
+        '--disable-sync',
+        '--no-first-run',
+      ],
+    },
+  },
+  projects: [
+    { name: 'acceptance', testDir: 'e2e/acceptance' },
+    { name: 'screenshots', testDir: 'e2e/screenshots' },
+  ],
+});
