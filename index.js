@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './src/App';
+import { createDeviceServices } from './src/device';
+
+const services = createDeviceServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);

@@ -1,0 +1,104 @@
+import * as Notifications from 'expo-notifications';
+
+import { getPermissionStatus } from './permissions';
+
+const ALARM_SOUND_FILE_NAME = 'alarm.wav';
+
+/** Android 13 shows the permission prompt only once a channel exists. iOS ignores these calls. */
+async function createChannels(channelNames) {
+  await Notifications.setNotificationChannelAsync('default', {
+    name: channelNames.default,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync('alarm', {
+    name: channelNames.alarm,
+    importance: Notifications.AndroidImportance.MAX,
+    sound: ALARM_SOUND_FILE_NAME,
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+    vibrationPattern: [0, 700, 300, 700, 300, 700],
+  });
+}
+
+async function requestPermission(channelNames) {
+  await createChannels(channelNames);
+  return getPermissionStatus(await Notifications.requestPermissionsAsync());
+}
+
+async function getDeviceToken() {
+  try {
+    return (await Notifications.getDevicePushTokenAsync()).data;
+  } catch {
+    // Android has no token without Firebase. Notifications over the socket need none.
+    return null;
+  }
+}
+
+async function submit({ id, title, body, data, channel = 'default' }, trigger) {
+  const isAlarm = channel === 'alarm';
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: {
+      title,
+      body,
+      data: data ?? {},
+      sound: isAlarm ? ALARM_SOUND_FILE_NAME : true,
+      interruptionLevel: isAlarm ? 'timeSensitive' : 'active',
+    },
+    trigger: { ...trigger, channelId: channel },
+  });
+}
+
+async function cancel(id) {
+  await Notifications.cancelScheduledNotificationAsync(id);
+  await Notifications.dismissNotificationAsync(id);
+}
+
+async function clearAll() {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
+function subscribeToTaps(listener) {
+  function reportTap(response) {
+    // Otherwise the next subscriber would take this tap for the one that launched the app.
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request.content.data ?? {});
+  }
+
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) reportTap(launchResponse);
+  const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
+  return () => subscription.remove();
+}
+
+export function createNotifications() {
+  // Without a handler, nothing is shown while the app is in the foreground.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission: async () => getPermissionStatus(await Notifications.getPermissionsAsync()),
+    requestPermission,
+    getDeviceToken,
+    show: (notification) => submit(notification),
+    schedule: (notification, time) =>
+      submit(notification, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: time }),
+    cancel,
+    clearAll,
+    subscribeToTaps,
+  };
+}
+
+export function createPushGateway(apiClient) {
+  return {
+    async register(token) {
+      await apiClient.put('/me/push-token', { token });
+    },
+  };
+}
