@@ -1,5 +1,5 @@
 // Both tokens share one key, so that a kill cannot leave half of a pair.
-export const TOKENS_KEY = 'auth.tokens';
+const TOKENS_KEY = 'auth.tokens';
 
 export async function readTokens(secureStore) {
   return JSON.parse(await secureStore.getItem(TOKENS_KEY));

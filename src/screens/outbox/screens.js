@@ -1,1 +1,5 @@
-export const outboxScreens = {};
+import { PendingItemsScreen } from './PendingItemsScreen';
+
+export const outboxScreens = {
+  PendingItems: { component: PendingItemsScreen, roles: ['admin', 'supervisor', 'guard'] },
+};

@@ -1,0 +1,39 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useTheme } from '../theme';
+import { navigationRef } from './navigationRef';
+import { SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+/**
+ * The navigation container with one stack. `children` are drawn above every screen.
+ *
+ * @param {object} props
+ * @param {string} props.initialRouteName
+ * @param {(name: string, screen: import('./screens').ScreenDefinition) => boolean} props.includesScreen
+ * @param {Record<string, { component: React.ComponentType }>} [props.extraScreens]
+ */
+export function AppStack({ initialRouteName, includesScreen, extraScreens = {}, children }) {
+  const { navigationTheme } = useTheme();
+  const screens = [
+    ...Object.entries(extraScreens),
+    ...Object.entries(SCREENS).filter(([name, screen]) => includesScreen(name, screen)),
+  ];
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+        {screens.map(([name, { component, presentation = 'card' }]) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ presentation }} />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { FloatingInsetContext } from '../components';
+import { useCompany } from '../hooks/useCompany';
+import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useTheme } from '../theme';
+import { SCREENS } from './screens';
+import { TabBar } from './TabBar';
+import { TABS_BY_ROLE } from './tabs';
+
+const Tab = createBottomTabNavigator();
+
+/** The root of the signed-in stack: the role's tabs, or Company setup for a new company's admin. */
+export function RoleTabs(screenProps) {
+  const { role } = useCurrentUser();
+  const company = useCompany();
+  const { size } = useTheme();
+
+  if (role === 'admin' && !company.setup_completed && SCREENS.CompanySetup) {
+    const CompanySetup = SCREENS.CompanySetup.component;
+    return <CompanySetup {...screenProps} />;
+  }
+
+  const tabs = TABS_BY_ROLE[role].filter((tab) => SCREENS[tab.name]);
+  if (tabs.length === 0) return null;
+  return (
+    <FloatingInsetContext value={role === 'guard' ? size.floatingButtonInset : 0}>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} tabs={tabs} />}
+      >
+        {tabs.map(({ name }) => (
+          <Tab.Screen key={name} name={name} component={SCREENS[name].component} />
+        ))}
+      </Tab.Navigator>
+    </FloatingInsetContext>
+  );
+}
