@@ -4,6 +4,7 @@ import { createFakeServices, createMemoryStorage } from '../../dev/services';
 import { saveTokens } from '../../src/api/tokenStorage';
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
+
 import { API_URL } from './server';
 import { waitUntil } from './waitUntil';
 

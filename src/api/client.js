@@ -27,7 +27,11 @@ export function createApiClient({
   onExpire,
   onReachabilityChange,
 }) {
-  const defaults = { baseURL: services.config.apiUrl, timeout: REQUEST_TIMEOUT_MS, adapter: services.network.httpAdapter };
+  const defaults = {
+    baseURL: services.config.apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    adapter: services.network.httpAdapter,
+  };
   const client = createAxios(defaults);
   const tokenManager = createTokenManager({ services, requestRefresh, onExpire });
 

@@ -14,7 +14,12 @@ function joinFieldErrors(messagesByField) {
 /** @returns {ApiError} */
 export function toApiError(axiosError, t) {
   if (!axiosError.response) {
-    return { status: 0, code: 'network_error', message: t('common.errors.connectionNeeded'), fieldErrors: {} };
+    return {
+      status: 0,
+      code: 'network_error',
+      message: t('common.errors.connectionNeeded'),
+      fieldErrors: {},
+    };
   }
   // A proxy's error page has none of the API's fields.
   const { status, data } = axiosError.response;

@@ -1,4 +1,5 @@
 import { createSerialQueue } from '../lib/serialQueue';
+
 import { deleteTokens, readTokens, saveTokens } from './tokenStorage';
 
 /**

@@ -3,6 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { baseApi } from '../api/baseApi';
 import { buildAuthorizationHeaders } from '../api/client';
 import { downloadFile, uploadFile } from '../api/transfers';
+
 import { useRuntime } from './useRuntime';
 
 /**
@@ -31,7 +32,11 @@ export function useImageSource(path) {
   const { client, tokenManager } = useRuntime();
   const accessToken = useSyncExternalStore(tokenManager.subscribe, tokenManager.getAccessToken);
   return useMemo(
-    () => path && { uri: client.getUri({ url: path }), headers: buildAuthorizationHeaders(accessToken) },
+    () =>
+      path && {
+        uri: client.getUri({ url: path }),
+        headers: buildAuthorizationHeaders(accessToken),
+      },
     [client, path, accessToken],
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { resolveLanguage } from '../i18n/languages';
 import { createFormatters } from '../lib/formatters';
+
 import { useCompany } from './useCompany';
 import { useServices } from './useServices';
 

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import { navigationRef } from '../navigation/navigationRef';
 import { isTab, TABS_ROUTE } from '../navigation/tabs';
+
 import { useCurrentUser } from './useCurrentUser';
 
 /**

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { getRejection, isPending } from '../outbox/items';
+
 import { useUserSession } from './useUserSession';
 
 /**

@@ -4,6 +4,7 @@ import { FloatingInsetContext } from '../components';
 import { useCompany } from '../hooks/useCompany';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useTheme } from '../theme';
+
 import { SCREENS } from './screens';
 import { TabBar } from './TabBar';
 import { TABS_BY_ROLE } from './tabs';

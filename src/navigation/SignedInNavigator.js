@@ -1,9 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import {
-  useGetCompanyQuery,
-  useGetMeQuery,
-} from '../api/generated/endpoints';
+import { useGetCompanyQuery, useGetMeQuery } from '../api/generated/endpoints';
 import { ScreenBannerContext } from '../components';
 import { useCompany } from '../hooks/useCompany';
 import { useCurrentUser } from '../hooks/useCurrentUser';
@@ -11,6 +8,7 @@ import { useRuntime } from '../hooks/useRuntime';
 import { UserSessionContext } from '../hooks/useUserSession';
 import { startUserSession } from '../runtime/startUserSession';
 import { ConnectionBanner } from '../screens/outbox/ConnectionBanner';
+
 import { AccountLoading } from './AccountLoading';
 import { AppStack } from './AppStack';
 import { RoleLayers } from './RoleLayers';

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '../components';
 import { useStyles } from '../theme';
+
 import { SCREENS } from './screens';
 
 const useNoBadge = () => 0;
@@ -55,7 +56,12 @@ export function TabBar({ tabs, state, navigation, insets }) {
 
 const createStyles = ({ colors, size, spacing }) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.maxContentWidth, alignSelf: 'center' },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: size.maxContentWidth,
+    alignSelf: 'center',
+  },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
   badge: { position: 'absolute', top: -spacing.xs, left: size.icon.lg - spacing.sm },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../components';
 import { useServices } from '../hooks/useServices';
 import { parseDeepLink } from '../lib/deepLinks';
+
 import { navigationRef } from './navigationRef';
 
 /** Opens the sign-in and invitation links, including the one that launched the app. */

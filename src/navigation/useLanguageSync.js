@@ -18,4 +18,3 @@ export function useLanguageSync() {
     if (isLive && !isSynced && !wasSent) updateMe({ body: { language } });
   }, [isLive, isSynced, wasSent, language, updateMe]);
 }
-

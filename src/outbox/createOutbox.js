@@ -1,4 +1,5 @@
 import { createSerialQueue } from '../lib/serialQueue';
+
 import { ALARM_TYPE } from './items';
 import { createItemStorage } from './itemStorage';
 
@@ -31,7 +32,13 @@ export function createOutbox(services, userId) {
 
   async function insertItem(fields) {
     const sequence = (items.at(-1)?.sequence ?? 0) + 1;
-    const item = { ...fields, sequence, createdAt: clock.getTime(), state: 'pending', result: null };
+    const item = {
+      ...fields,
+      sequence,
+      createdAt: clock.getTime(),
+      state: 'pending',
+      result: null,
+    };
     try {
       await storage.writeItem(item);
     } catch (error) {

@@ -23,7 +23,8 @@ const STATE_BY_STATUS = { applied: 'applied', duplicate: 'applied', rejected: 'r
 /** Converts one result of `POST /sync` to the fields that it changes in an item. */
 export function toOutcome({ status, code = null, message = null }) {
   const state = STATE_BY_STATUS[status];
-  if (!state) throw new Error(`Result has status=${status}, expected applied, duplicate or rejected`);
+  if (!state)
+    throw new Error(`Result has status=${status}, expected applied, duplicate or rejected`);
   return { state, result: { code, message } };
 }
 

@@ -1,5 +1,6 @@
 import { isTransientError } from '../api/errors';
 import { uploadFile } from '../api/transfers';
+
 import { takeBatch, toSyncItem } from './batches';
 import { ALARM_TYPE, CHAT_MESSAGE_TYPE, getPendingFiles, toOutcome } from './items';
 
@@ -72,7 +73,9 @@ async function uploadPhotos(incidents, context) {
 
 async function sendChatMessage([{ id, payload }], { outbox, socket }) {
   if (!socket.connected) throw new Error(`Cannot send message id=${id}: socket is disconnected`);
-  const ack = await socket.timeout(MESSAGE_TIMEOUT_MS).emitWithAck('message:send', { id, ...payload });
+  const ack = await socket
+    .timeout(MESSAGE_TIMEOUT_MS)
+    .emitWithAck('message:send', { id, ...payload });
   const result = ack.error ? toRejectionOrThrow({ ...ack.error, status: ack.http_status }) : ack;
   const outcome = toOutcome(result);
   // The sender's own `message:new` event precedes the acknowledgement and replaces the item.

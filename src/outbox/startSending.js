@@ -1,4 +1,5 @@
 import { createRetryWorker } from '../lib/retryWorker';
+
 import { LANES } from './lanes';
 
 function startLane(lane, context) {

@@ -6,6 +6,7 @@ import { openSocket } from '../api/socket';
 import { createOutbox } from '../outbox/createOutbox';
 import { startSending } from '../outbox/startSending';
 import { updateConnection } from '../store/connectionSlice';
+
 import { startPruning } from './startPruning';
 
 /**

@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
 import { baseApi } from '../api/baseApi';
+
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { createFileStorage } from './fileStorage';

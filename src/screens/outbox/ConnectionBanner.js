@@ -36,10 +36,17 @@ function useBannerContent() {
   if (!isOnline) {
     const cause = hasNetwork ? t('outbox.banner.unreachable') : t('outbox.banner.offline');
     const message = joinDetails(cause, pendingText || t('outbox.banner.savedData'));
-    return { tone: 'warning', icon: 'cloud-offline-outline', message, detail: rejectedText, hasItems };
+    return {
+      tone: 'warning',
+      icon: 'cloud-offline-outline',
+      message,
+      detail: rejectedText,
+      hasItems,
+    };
   }
   if (rejectedText) return { tone: 'danger', message: rejectedText, hasItems };
-  if (isDelayed && pendingText) return { icon: 'cloud-upload-outline', message: pendingText, hasItems };
+  if (isDelayed && pendingText)
+    return { icon: 'cloud-upload-outline', message: pendingText, hasItems };
   return null;
 }
 

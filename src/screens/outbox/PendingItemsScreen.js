@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
+
 import { usePendingItems } from './usePendingItems';
 
 const ICON_BY_TYPE = {
