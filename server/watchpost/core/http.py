@@ -1,0 +1,34 @@
+from collections.abc import Callable
+from functools import wraps
+from typing import Any
+
+from apiflask import APIBlueprint
+from flask import Response, request
+from pydantic import BaseModel
+
+View = Callable[..., Any]
+
+
+def create_blueprint(tag: str, *, name: str | None = None) -> APIBlueprint:
+    """`tag` is the OpenAPI tag, and so the app's cache tag. `name` is needed if it is shared."""
+    return APIBlueprint(name or tag, __name__, tag=tag)
+
+
+def create_json_response(body: BaseModel, status: int = 200) -> Response:
+    """Serializes in pydantic's core, which is faster than `@output` for a long list."""
+    return Response(body.model_dump_json(), status, mimetype="application/json")
+
+
+def allow_upload(max_file_size: int) -> Callable[[View], View]:
+    """Raises the body limit of one view. Place it above `@input`."""
+    multipart_overhead = 64 * 1024
+
+    def decorate(view: View) -> View:
+        @wraps(view)
+        def call_view(*args: Any, **kwargs: Any) -> Any:
+            request.max_content_length = max_file_size + multipart_overhead
+            return view(*args, **kwargs)
+
+        return call_view
+
+    return decorate

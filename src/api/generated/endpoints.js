@@ -1,0 +1,425 @@
+// Generated from server/openapi.json by `npm run api:generate`. Do not edit.
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = [
+    "auth",
+    "checkpoints",
+    "clients",
+    "company",
+    "health",
+    "me",
+    "notifications",
+    "routes",
+    "sites",
+    "sync",
+    "users",
+];
+const injectedRtkApi = api
+    .enhanceEndpoints({
+    addTagTypes,
+})
+    .injectEndpoints({
+    endpoints: (build) => ({
+        acceptInvite: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/auth/accept-invite`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        logIn: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/auth/login`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        logOut: build.mutation({
+            query: () => ({ url: `/auth/logout`, method: "POST" }),
+            invalidatesTags: ["auth"],
+        }),
+        requestMagicLink: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/auth/magic-link`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        verifyMagicLink: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/auth/magic-link/verify`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        refreshTokens: build.mutation({
+            query: () => ({ url: `/auth/refresh`, method: "POST" }),
+            invalidatesTags: ["auth"],
+        }),
+        listCheckpoints: build.query({
+            query: (queryArg = {}) => ({
+                url: `/checkpoints`,
+                params: {
+                    limit: queryArg.limit,
+                    cursor: queryArg.cursor,
+                    site_id: queryArg.siteId,
+                },
+            }),
+            providesTags: ["checkpoints"],
+        }),
+        createCheckpoint: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/checkpoints`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["checkpoints"],
+        }),
+        deleteCheckpoint: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/checkpoints/${queryArg.checkpointId}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["checkpoints"],
+        }),
+        getCheckpoint: build.query({
+            query: (queryArg = {}) => ({
+                url: `/checkpoints/${queryArg.checkpointId}`,
+            }),
+            providesTags: ["checkpoints"],
+        }),
+        updateCheckpoint: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/checkpoints/${queryArg.checkpointId}`,
+                method: "PATCH",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["checkpoints"],
+        }),
+        replaceQrCode: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/checkpoints/${queryArg.checkpointId}/qr-code`,
+                method: "POST",
+            }),
+            invalidatesTags: ["checkpoints"],
+        }),
+        listClients: build.query({
+            query: (queryArg = {}) => ({
+                url: `/clients`,
+                params: {
+                    limit: queryArg.limit,
+                    cursor: queryArg.cursor,
+                    archived: queryArg.archived,
+                },
+            }),
+            providesTags: ["clients"],
+        }),
+        createClient: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/clients`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["clients"],
+        }),
+        archiveClient: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/clients/${queryArg.clientId}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["clients"],
+        }),
+        getClient: build.query({
+            query: (queryArg = {}) => ({ url: `/clients/${queryArg.clientId}` }),
+            providesTags: ["clients"],
+        }),
+        updateClient: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/clients/${queryArg.clientId}`,
+                method: "PATCH",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["clients"],
+        }),
+        getClientArchiveImpact: build.query({
+            query: (queryArg = {}) => ({
+                url: `/clients/${queryArg.clientId}/archive-impact`,
+            }),
+            providesTags: ["clients"],
+        }),
+        getCompany: build.query({
+            query: () => ({ url: `/company` }),
+            providesTags: ["company"],
+        }),
+        updateCompany: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/company`,
+                method: "PATCH",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["company"],
+        }),
+        getHealth: build.query({
+            query: () => ({ url: `/health` }),
+            providesTags: ["health"],
+        }),
+        getMe: build.query({
+            query: () => ({ url: `/me` }),
+            providesTags: ["me"],
+        }),
+        updateMe: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/me`,
+                method: "PATCH",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["me"],
+        }),
+        changePassword: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/me/password`,
+                method: "PUT",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        registerPushToken: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/me/push-token`,
+                method: "PUT",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        listNotifications: build.query({
+            query: (queryArg = {}) => ({
+                url: `/notifications`,
+                params: {
+                    limit: queryArg.limit,
+                    cursor: queryArg.cursor,
+                },
+            }),
+            providesTags: ["notifications"],
+        }),
+        markNotificationsRead: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/notifications/read`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["notifications"],
+        }),
+        getUnreadNotificationCount: build.query({
+            query: () => ({ url: `/notifications/unread-count` }),
+            providesTags: ["notifications"],
+        }),
+        listRoutes: build.query({
+            query: (queryArg = {}) => ({
+                url: `/routes`,
+                params: {
+                    limit: queryArg.limit,
+                    cursor: queryArg.cursor,
+                    site_id: queryArg.siteId,
+                },
+            }),
+            providesTags: ["routes"],
+        }),
+        createRoute: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/routes`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["routes"],
+        }),
+        archiveRoute: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/routes/${queryArg.routeId}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["routes"],
+        }),
+        getRoute: build.query({
+            query: (queryArg = {}) => ({ url: `/routes/${queryArg.routeId}` }),
+            providesTags: ["routes"],
+        }),
+        updateRoute: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/routes/${queryArg.routeId}`,
+                method: "PATCH",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["routes"],
+        }),
+        listSites: build.query({
+            query: (queryArg = {}) => ({
+                url: `/sites`,
+                params: {
+                    limit: queryArg.limit,
+                    cursor: queryArg.cursor,
+                    client_id: queryArg.clientId,
+                    archived: queryArg.archived,
+                },
+            }),
+            providesTags: ["sites"],
+        }),
+        createSite: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/sites`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["sites"],
+        }),
+        archiveSite: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/sites/${queryArg.siteId}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["sites"],
+        }),
+        getSite: build.query({
+            query: (queryArg = {}) => ({ url: `/sites/${queryArg.siteId}` }),
+            providesTags: ["sites"],
+        }),
+        updateSite: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/sites/${queryArg.siteId}`,
+                method: "PATCH",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["sites"],
+        }),
+        getSiteArchiveImpact: build.query({
+            query: (queryArg = {}) => ({
+                url: `/sites/${queryArg.siteId}/archive-impact`,
+            }),
+            providesTags: ["sites"],
+        }),
+        syncItems: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/sync`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["sync"],
+        }),
+        listUsers: build.query({
+            query: (queryArg = {}) => ({
+                url: `/users`,
+                params: {
+                    limit: queryArg.limit,
+                    cursor: queryArg.cursor,
+                    role: queryArg.role,
+                    client_id: queryArg.clientId,
+                    active: queryArg.active,
+                },
+            }),
+            providesTags: ["users"],
+        }),
+        inviteUser: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/users`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["users"],
+        }),
+        getUser: build.query({
+            query: (queryArg = {}) => ({ url: `/users/${queryArg.userId}` }),
+            providesTags: ["users"],
+        }),
+        updateUser: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/users/${queryArg.userId}`,
+                method: "PATCH",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["users"],
+        }),
+        getDeactivationImpact: build.query({
+            query: (queryArg = {}) => ({
+                url: `/users/${queryArg.userId}/deactivation-impact`,
+            }),
+            providesTags: ["users"],
+        }),
+        resendInvitation: build.mutation({
+            query: (queryArg = {}) => ({
+                url: `/users/${queryArg.userId}/invitation`,
+                method: "POST",
+            }),
+            invalidatesTags: ["users"],
+        }),
+    }),
+    overrideExisting: false,
+});
+export { injectedRtkApi as endpointsApi };
+export const {
+    useAcceptInviteMutation,
+    useLogInMutation,
+    useLogOutMutation,
+    useRequestMagicLinkMutation,
+    useVerifyMagicLinkMutation,
+    useRefreshTokensMutation,
+    useListCheckpointsQuery,
+    useLazyListCheckpointsQuery,
+    useCreateCheckpointMutation,
+    useDeleteCheckpointMutation,
+    useGetCheckpointQuery,
+    useLazyGetCheckpointQuery,
+    useUpdateCheckpointMutation,
+    useReplaceQrCodeMutation,
+    useListClientsQuery,
+    useLazyListClientsQuery,
+    useCreateClientMutation,
+    useArchiveClientMutation,
+    useGetClientQuery,
+    useLazyGetClientQuery,
+    useUpdateClientMutation,
+    useGetClientArchiveImpactQuery,
+    useLazyGetClientArchiveImpactQuery,
+    useGetCompanyQuery,
+    useLazyGetCompanyQuery,
+    useUpdateCompanyMutation,
+    useGetHealthQuery,
+    useLazyGetHealthQuery,
+    useGetMeQuery,
+    useLazyGetMeQuery,
+    useUpdateMeMutation,
+    useChangePasswordMutation,
+    useRegisterPushTokenMutation,
+    useListNotificationsQuery,
+    useLazyListNotificationsQuery,
+    useMarkNotificationsReadMutation,
+    useGetUnreadNotificationCountQuery,
+    useLazyGetUnreadNotificationCountQuery,
+    useListRoutesQuery,
+    useLazyListRoutesQuery,
+    useCreateRouteMutation,
+    useArchiveRouteMutation,
+    useGetRouteQuery,
+    useLazyGetRouteQuery,
+    useUpdateRouteMutation,
+    useListSitesQuery,
+    useLazyListSitesQuery,
+    useCreateSiteMutation,
+    useArchiveSiteMutation,
+    useGetSiteQuery,
+    useLazyGetSiteQuery,
+    useUpdateSiteMutation,
+    useGetSiteArchiveImpactQuery,
+    useLazyGetSiteArchiveImpactQuery,
+    useSyncItemsMutation,
+    useListUsersQuery,
+    useLazyListUsersQuery,
+    useInviteUserMutation,
+    useGetUserQuery,
+    useLazyGetUserQuery,
+    useUpdateUserMutation,
+    useGetDeactivationImpactQuery,
+    useLazyGetDeactivationImpactQuery,
+    useResendInvitationMutation,
+} = injectedRtkApi;
