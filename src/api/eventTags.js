@@ -33,6 +33,7 @@ export const TAGS_BY_EVENT = {
   'conversation:changed': ['conversations'],
   'message:new': ['conversations'],
   'notification:new': ['notifications'],
+  'notification:changed': ['notifications'],
 };
 
 /** The tags whose data an applied outbox item can change. */

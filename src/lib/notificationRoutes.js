@@ -1,0 +1,64 @@
+const toConversation = (subject) => ['Conversation', { conversationId: subject.conversation_id }];
+const toIncident = (subject) => ['IncidentDetail', { incidentId: subject.incident_id }];
+const toTimeEntry = (subject) => ['TimeEntryDetail', { timeEntryId: subject.time_entry_id }];
+
+// In each table, the first key that is a subject id or the category of the notification wins.
+const GUARD_ROUTES = {
+  conversation_id: toConversation,
+  incident_id: toIncident,
+  leave_request_id: () => ['Leave'],
+  time_entry_id: toTimeEntry,
+  time_records: () => ['MyTimesheet'],
+  licence_id: () => ['Licences'],
+  alarms: () => ['AlarmStatus'],
+  shift_id: (subject) => ['ShiftDetail', { shiftId: subject.shift_id }],
+  site_id: (subject) => ['SiteInstructions', { siteId: subject.site_id }],
+  shifts: () => ['MyShifts'],
+  alerts: () => ['MyShifts'],
+};
+
+const PLANNER_ROUTES = {
+  message_report_id: () => ['MessageReports'],
+  conversation_id: toConversation,
+  alert_id: (subject) => ['AlertDetail', { alertId: subject.alert_id }],
+  incident_id: toIncident,
+  leave_request_id: () => ['LeaveApprovals'],
+  time_entry_id: toTimeEntry,
+  time_records: () => ['ReviewQueue'],
+  deletion_request_id: () => ['DeletionRequests'],
+  shift_request_id: () => ['ShiftRequests'],
+  shift_id: (subject) => ['ShiftForm', { shiftId: subject.shift_id }],
+  report_id: () => ['Reports'],
+  user_id: (subject) => ['StaffDetail', { userId: subject.user_id }],
+  site_id: (subject) => ['SiteDetail', { siteId: subject.site_id }],
+  shifts: () => ['Schedule'],
+  alerts: () => ['LiveOps'],
+  staff: () => ['Staff'],
+};
+
+const CLIENT_ROUTES = {
+  report_id: () => ['Reports'],
+  document_id: () => ['Documents'],
+  incident_id: () => ['Coverage'],
+  site_id: () => ['Coverage'],
+};
+
+const ROUTES_BY_ROLE = {
+  admin: PLANNER_ROUTES,
+  supervisor: PLANNER_ROUTES,
+  guard: GUARD_ROUTES,
+  client: CLIENT_ROUTES,
+};
+
+/**
+ * Returns the `[routeName, params]` that a tap on a notification opens.
+ *
+ * @param {string} role
+ * @param {{ category?: string }} payload The category and the subject ids, such as `shift_id`.
+ */
+export function getNotificationRoute(role, payload) {
+  const entry = Object.entries(ROUTES_BY_ROLE[role]).find(
+    ([key]) => payload[key] || payload.category === key,
+  );
+  return entry ? entry[1](payload) : ['Inbox'];
+}
