@@ -15,6 +15,9 @@ beforeEach(() => {
 
 afterEach(runCleanups);
 
+// The store notifies in an animation frame, which throws once Jest has torn the environment down.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 100)));
+
 jest.mock('react-native-safe-area-context', () => {
   return require('react-native-safe-area-context/jest/mock').default;
 });
