@@ -9,6 +9,7 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Input } from './Input';
+export { Intro } from './Intro';
 export { Divider, Row, Stack } from './Layout';
 export { MapCard, MapPin } from './MapCard';
 export { Pill } from './Pill';
@@ -24,7 +25,7 @@ export { SegmentedField, SelectField, SwitchField } from './forms/choiceFields';
 export { DateField, TimeField } from './forms/dateTimeFields';
 export { Field } from './forms/Field';
 export { Form, FormSheet, SubmitButton } from './forms/Form';
-export { EmailField, NumberField, PasswordField, TextField } from './forms/textFields';
+export { EmailField, NumberField, PasswordField, PhoneField, TextField } from './forms/textFields';
 export { useAppForm } from './forms/useAppForm';
 
 export { ListCard } from './lists/ListCard';

@@ -5,7 +5,7 @@ import { en } from '../locales/en';
 import { es } from '../locales/es';
 import { DEFAULT_LANGUAGE, resolveLanguage } from './languages';
 
-export { LANGUAGES, resolveLanguage } from './languages';
+export { LANGUAGE_OPTIONS, resolveLanguage } from './languages';
 
 // Hermes lacks Intl.PluralRules, which i18next needs to select plural forms.
 function installPluralRules() {

@@ -11,6 +11,11 @@ export const LANGUAGES = {
   es: { name: 'Español', dateLocale: es },
 };
 
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { name }]) => ({
+  value,
+  label: name,
+}));
+
 /** Maps a BCP 47 tag such as `de-AT` to a supported language code. */
 export function resolveLanguage(languageTag) {
   const language = languageTag?.split('-')[0].toLowerCase();

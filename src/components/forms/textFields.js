@@ -43,6 +43,10 @@ export function EmailField(props) {
   );
 }
 
+export function PhoneField(props) {
+  return <TextField inputMode="tel" autoComplete="tel" {...props} />;
+}
+
 /** Holds text, which `requiredNumber` and `optionalNumber` parse. `isDecimal` adds the separator. */
 export function NumberField({ isDecimal = false, ...props }) {
   return <TextField inputMode={isDecimal ? 'decimal' : 'numeric'} {...props} />;
