@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import { useChangePasswordMutation } from '../../api/generated/endpoints';
+import { FormSheet, PasswordField, useAppForm, useToast } from '../../components';
+import { newPassword, PASSWORD_LENGTH } from '../../lib/validation';
+
+// Only the server knows whether a recent sign-in link stands in for the current password.
+const schema = object({ current_password: string(), password: newPassword() });
+
+export function PasswordSheet({ onClose }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [changePassword] = useChangePasswordMutation();
+  const form = useAppForm({
+    schema,
+    defaultValues: { current_password: '', password: '' },
+    async onSubmit(body) {
+      await changePassword({ body }).unwrap();
+      showToast(t('settings.password.changed'));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('settings.password.title')}
+      subtitle={t('settings.password.subtitle')}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
+      <PasswordField
+        name="current_password"
+        label={t('settings.password.current')}
+        hint={t('settings.password.currentHint')}
+      />
+      <PasswordField
+        isNew
+        name="password"
+        label={t('settings.password.new')}
+        hint={t('common.passwordHint', { min: PASSWORD_LENGTH.min })}
+      />
+    </FormSheet>
+  );
+}
