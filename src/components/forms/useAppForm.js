@@ -16,6 +16,7 @@ import { useReportFailure } from '../states/useReportFailure';
  * @param {object} options.defaultValues Give every field one, named as in the API.
  * @param {(values: object) => Promise<unknown>} options.onSubmit Let an API error propagate: its
  *   field errors appear beside the fields, and otherwise its message above the SubmitButton.
+ *   Resolve to false if nothing was saved, as after a declined confirmation.
  * @param {boolean} [options.shouldConfirmDiscard]
  */
 export function useAppForm({ schema, defaultValues, onSubmit, shouldConfirmDiscard = true }) {
@@ -51,10 +52,10 @@ export function useAppForm({ schema, defaultValues, onSubmit, shouldConfirmDisca
     const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(
       ([name]) => name in defaultValues,
     );
-    for (const [name, messages] of fieldErrors) {
+    for (const [name, message] of fieldErrors) {
       form.setError(
         name,
-        { type: 'server', message: [messages].flat().join(' ') },
+        { type: 'server', message },
         { shouldFocus: true },
       );
     }
@@ -65,8 +66,8 @@ export function useAppForm({ schema, defaultValues, onSubmit, shouldConfirmDisca
 
   async function submitValues(values) {
     try {
-      await onSubmit(values);
-      form.reset(form.getValues());
+      const isCancelled = (await onSubmit(values)) === false;
+      if (!isCancelled) form.reset(form.getValues());
     } catch (error) {
       showFailure(error);
     }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
@@ -9,9 +10,9 @@ import { requiredChoice, requiredText } from '../../lib/validation';
 
 const schema = object({ name: requiredText(), timezone: requiredChoice() });
 
-/** Saving completes the setup, and the root navigator then replaces this screen. */
 export function useCompanySetup() {
   const { i18n } = useTranslation();
+  const navigation = useNavigation();
   const { localization } = useServices();
   const company = useCompany();
   const [updateCompany] = useUpdateCompanyMutation();
@@ -20,6 +21,9 @@ export function useCompanySetup() {
     schema,
     defaultValues: { name: company.name, timezone: localization.getTimeZone() },
     shouldConfirmDiscard: false,
-    onSubmit: (values) => updateCompany({ body: { ...values, language: i18n.language } }).unwrap(),
+    async onSubmit(values) {
+      await updateCompany({ body: { ...values, language: i18n.language } }).unwrap();
+      navigation.navigate('Clients');
+    },
   });
 }

@@ -23,7 +23,7 @@ export function EditUserSheet({ user, onClose }) {
     schema: userSchema,
     defaultValues: userSchema.cast(user, { stripUnknown: true }),
     async onSubmit(values) {
-      if (!(await confirmRoleChange(values.role))) return;
+      if (!(await confirmRoleChange(values.role))) return false;
       // Time records are kept under the employee number, so an empty field leaves it unchanged.
       const body = { ...values, employee_number: values.employee_number ?? undefined };
       await updateUser({ userId: user.id, body }).unwrap();

@@ -1,0 +1,4 @@
+{% extends "page.html" %}
+{% block content %}
+<p>{{ message }}</p>
+{% endblock %}
