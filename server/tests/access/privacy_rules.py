@@ -31,7 +31,7 @@ ACCESS_RULES = [
     AccessRule("POST /me/deletion-request", SIGNED_IN, arrange_second_admin),
     AccessRule("DELETE /me/deletion-request", SIGNED_IN),
     AccessRule("GET /deletion-requests", ADMIN, arrange_pending_request),
-    AccessRule("DELETE /users/<user_id>", ADMIN, arrange_deletable_user),
+    AccessRule("DELETE /users/{user_id}", ADMIN, arrange_deletable_user),
     AccessRule("GET /account-deletion", PUBLIC),
     AccessRule("POST /account-deletion", PUBLIC, arrange_email_form),
     AccessRule("GET /confirm-deletion", PUBLIC),
