@@ -7,7 +7,7 @@ from uuid import UUID
 
 from flask_babel import force_locale
 from flask_babel import gettext as _
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, select
 
 from watchpost.accounts.models import CodePurpose, MailCode, User
 from watchpost.accounts.queries import get_company, get_user_language, select_users_with_access
@@ -53,7 +53,8 @@ def get_code_company_id(code: str, purpose: CodePurpose) -> UUID:
     return company_id
 
 
-def consume_code(code: str, purpose: CodePurpose) -> User:
+def consume_code(code: str, purpose: CodePurpose, within: Select[User] | None = None) -> User:
+    """Returns the code's user, whom `within` must select. By default the user must have access."""
     user_id = get_session().scalar(
         delete(MailCode)
         .where(
@@ -63,7 +64,8 @@ def consume_code(code: str, purpose: CodePurpose) -> User:
         )
         .returning(MailCode.user_id)
     )
-    user = find_row(select_users_with_access().where(User.id == user_id))
+    users = select_users_with_access() if within is None else within
+    user = find_row(users.where(User.id == user_id))
     if user is None:
         raise InvalidCodeError(purpose)
     return user
