@@ -20,6 +20,7 @@ from watchpost.core.database import db, init_database
 from watchpost.core.dependencies import Dependencies
 from watchpost.core.discovery import import_domain_modules
 from watchpost.core.error_handlers import register_error_handlers
+from watchpost.core.http import JsonProvider
 from watchpost.core.jobs import JobRunner
 from watchpost.core.openapi import configure_openapi
 from watchpost.core.rate_limits import limiter
@@ -42,6 +43,7 @@ def create_app(dependencies: Dependencies) -> APIFlask:
         static_folder=None,  # type: ignore[arg-type]
     )
     app.extensions["dependencies"] = dependencies
+    app.json = JsonProvider(app)
     app.config.update(
         SECRET_KEY=config.secret_key,
         JWT_SECRET_KEY=jwt.Key.load(config.secret_key, "HS256"),

@@ -4,9 +4,20 @@ from typing import Any
 
 from apiflask import APIBlueprint
 from flask import Response, request
+from flask.json.provider import DefaultJSONProvider
 from pydantic import BaseModel
 
 View = Callable[..., Any]
+
+
+class JsonProvider(DefaultJSONProvider):
+    sort_keys = False
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            raise ValueError("The JSON is nested too deeply") from error
 
 
 def create_blueprint(tag: str, *, name: str | None = None) -> APIBlueprint:

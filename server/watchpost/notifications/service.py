@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask_babel import force_locale
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ColumnElement, delete, update
 
 from watchpost.accounts.models import User
 from watchpost.accounts.queries import get_company, get_user_language, select_users_with_access
@@ -67,6 +67,14 @@ def notify_users(
 def cancel_fallback_emails(subject_id: UUID) -> None:
     get_session().execute(
         update(Notification).where(Notification.subject_id == subject_id).values(email_due_at=None)
+    )
+
+
+def delete_subject_notifications(user_ids: Collection[UUID], subject_id: UUID) -> None:
+    get_session().execute(
+        delete(Notification).where(
+            Notification.subject_id == subject_id, Notification.user_id.in_(user_ids)
+        )
     )
 
 
