@@ -1,0 +1,59 @@
+import './mocks';
+
+import { createNotifications } from '../../src/device/notifications';
+
+import * as ExpoNotifications from './mocks/notifications';
+
+const notifications = createNotifications();
+const getLastRequest = () => ExpoNotifications.scheduleNotificationAsync.mock.lastCall[0];
+
+it('creates the channels before it asks for permission', async () => {
+  await notifications.requestPermission({ default: 'Updates', alarm: 'Alarms' });
+
+  const { setNotificationChannelAsync, requestPermissionsAsync } = ExpoNotifications;
+  expect(setNotificationChannelAsync.mock.invocationCallOrder[1]).toBeLessThan(
+    requestPermissionsAsync.mock.invocationCallOrder[0],
+  );
+});
+
+it('has no device token on Android without Firebase', async () => {
+  ExpoNotifications.getDevicePushTokenAsync.mockRejectedValueOnce(new Error('No FirebaseApp'));
+
+  expect(await notifications.getDeviceToken()).toBeNull();
+});
+
+it('shows an alarm at once, on its own channel and with the alarm sound', async () => {
+  await notifications.show({ title: 'Alarm', body: 'Amara Okafor', channel: 'alarm' });
+
+  expect(getLastRequest().trigger).toEqual({ channelId: 'alarm' });
+  expect(getLastRequest().content.sound).toBe('alarm.wav');
+});
+
+it('schedules a notification for a time', async () => {
+  await notifications.schedule({ id: 'welfare', title: 'Check', body: '' }, 1_800_000_000_000);
+
+  expect(getLastRequest()).toMatchObject({
+    identifier: 'welfare',
+    trigger: { type: 'date', date: 1_800_000_000_000 },
+  });
+});
+
+it('reports the tap that launched the app only once', () => {
+  const listener = jest.fn();
+  ExpoNotifications.simulateTap({ shift_id: 'shift' });
+
+  notifications.subscribeToTaps(listener)();
+  notifications.subscribeToTaps(listener)();
+
+  expect(listener.mock.calls).toEqual([[{ shift_id: 'shift' }]]);
+});
+
+it('reports a tap while the app is running', () => {
+  const listener = jest.fn();
+  const unsubscribe = notifications.subscribeToTaps(listener);
+
+  ExpoNotifications.simulateTap({ alert_id: 'alert' });
+  unsubscribe();
+
+  expect(listener).toHaveBeenCalledWith({ alert_id: 'alert' });
+});
