@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  ListItem,
+  QueryState,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  VirtualList,
+} from '../../../components';
+import { joinDetails } from '../../../lib/text';
+
+import { ClientFormSheet } from './ClientFormSheet';
+import { useClients } from './useClients';
+
+function NoClients({ isSearching, isArchived }) {
+  const { t } = useTranslation();
+  if (isSearching) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('common.noResults')}
+        message={t('common.noResultsHint')}
+      />
+    );
+  }
+  if (isArchived) {
+    return (
+      <EmptyState
+        icon="archive-outline"
+        title={t('sites.clients.noArchivedTitle')}
+        message={t('sites.clients.noArchivedMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="briefcase-outline"
+      title={t('sites.clients.emptyTitle')}
+      message={t('sites.clients.emptyMessage')}
+    />
+  );
+}
+
+export function ClientsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { query, clients, isArchived, setIsArchived, searchText, setSearchText } = useClients();
+  const [isAdding, setIsAdding] = useState(false);
+  const openClient = (client) => navigation.navigate('ClientDetail', { clientId: client.id });
+
+  function renderClient(client) {
+    const { siteNames } = client;
+    const siteSummary = joinDetails(
+      t('sites.clients.siteCount', { count: siteNames.length }),
+      siteNames.join(', '),
+    );
+    return (
+      <ListItem
+        title={client.name}
+        subtitle={siteNames.length > 0 ? siteSummary : t('sites.clients.noSites')}
+        subtitleLineCount={2}
+        icon="briefcase-outline"
+        tone={client.archived ? 'neutral' : 'primary'}
+        onPress={() => openClient(client)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('sites.clients.title')}
+      isScrollable={false}
+      isRefreshing={query.isRefreshing}
+      toolbar={
+        <>
+          <SegmentedControl
+            label={t('sites.clients.filter')}
+            options={[
+              { value: false, label: t('sites.clients.active') },
+              { value: true, label: t('sites.archive.archived') },
+            ]}
+            value={isArchived}
+            onChange={setIsArchived}
+          />
+          <SearchField
+            label={t('sites.clients.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        </>
+      }
+      footer={
+        <Button icon="add" label={t('sites.clients.add')} onPress={() => setIsAdding(true)} />
+      }
+    >
+      <QueryState query={query}>
+        {() => (
+          <VirtualList
+            items={clients}
+            renderItem={renderClient}
+            empty={<NoClients isSearching={searchText !== ''} isArchived={isArchived} />}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryState>
+      {isAdding && <ClientFormSheet onCreate={openClient} onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}

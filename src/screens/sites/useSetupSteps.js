@@ -1,0 +1,54 @@
+import {
+  useListCheckpointsQuery,
+  useListClientsQuery,
+  useListRoutesQuery,
+  useListShiftsQuery,
+  useListSitesQuery,
+  useListUsersQuery,
+} from '../../api/generated/endpoints';
+
+import { combineQueries } from './combineQueries';
+
+const FIRST_ROW = { limit: 1 };
+
+/** Returns the steps to a company's first shift, or null while loading and once it has one. */
+export function useSetupSteps() {
+  const { data: shifts } = useListShiftsQuery(FIRST_ROW);
+  const skip = shifts?.items.length !== 0;
+  const { data } = combineQueries({
+    clients: useListClientsQuery(FIRST_ROW, { skip }),
+    sites: useListSitesQuery(FIRST_ROW, { skip }),
+    checkpoints: useListCheckpointsQuery(FIRST_ROW, { skip }),
+    routes: useListRoutesQuery(FIRST_ROW, { skip }),
+    guards: useListUsersQuery({ ...FIRST_ROW, role: 'guard' }, { skip }),
+  });
+  if (skip || !data) return null;
+
+  const [client] = data.clients.items;
+  const [site] = data.sites.items;
+  const [checkpoint] = data.checkpoints.items;
+  const [route] = data.routes.items;
+  const [guard] = data.guards.items;
+
+  // A step's `target` is falsy until the step that it depends on is done.
+  return [
+    { name: 'client', isDone: Boolean(client), target: ['Clients'] },
+    {
+      name: 'site',
+      isDone: Boolean(site),
+      target: client && ['SiteForm', { clientId: client.id }],
+    },
+    {
+      name: 'checkpoint',
+      isDone: Boolean(checkpoint),
+      target: site && ['SiteDetail', { siteId: site.id }],
+    },
+    {
+      name: 'route',
+      isDone: Boolean(route),
+      target: checkpoint && ['RouteForm', { siteId: checkpoint.site_id }],
+    },
+    { name: 'guard', isDone: Boolean(guard), target: ['StaffInvite', { role: 'guard' }] },
+    { name: 'shift', isDone: false, target: site && ['ShiftForm', {}] },
+  ];
+}
