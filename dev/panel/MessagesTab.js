@@ -11,10 +11,8 @@ function listNewestFirst(items) {
 
 /** A link in a mail leads to a server page, which opens the app with the same code. */
 function findAppLink(mailText) {
-  const match = mailText.match(/https?:\/\/\S*\/(\S*)\?code=([\w-]+)/);
-  if (!match) return null;
-  const [, pageName, code] = match;
-  return `watchpost://${pageName.includes('invit') ? 'invite' : 'sign-in'}?code=${code}`;
+  const pathAndQuery = mailText.match(/\b(sign-in|invite)\?code=[\w-]+/)?.[0];
+  return pathAndQuery && `watchpost://${pathAndQuery}`;
 }
 
 function MailList({ simulator, onDone }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   useCreateRouteMutation,
-  useDeleteRouteMutation,
+  useArchiveRouteMutation,
   useUpdateRouteMutation,
 } from '../../../api/generated/endpoints';
 import { useAppForm, useConfirm, useRunAction, useToast } from '../../../components';
@@ -20,7 +20,7 @@ export function useRouteForm({ site, patrolRoute }) {
   const runAction = useRunAction();
   const [createRoute] = useCreateRouteMutation();
   const [updateRoute] = useUpdateRouteMutation();
-  const [deleteRoute] = useDeleteRouteMutation();
+  const [archiveRoute] = useArchiveRouteMutation();
 
   async function saveRoute(values) {
     const request = patrolRoute
@@ -52,7 +52,7 @@ export function useRouteForm({ site, patrolRoute }) {
     if (!isConfirmed) return;
     // Edits to a route that is being deleted need no question about discarding them.
     form.reset(form.getValues());
-    const isDeleted = await runAction(() => deleteRoute({ routeId: patrolRoute.id }).unwrap(), {
+    const isDeleted = await runAction(() => archiveRoute({ routeId: patrolRoute.id }).unwrap(), {
       successMessage: t('sites.route.deleted'),
     });
     if (isDeleted) navigation.goBack();
