@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { TOKENS_KEY } from '../../src/api/tokenStorage';
 import { createI18n, resolveLanguage } from '../../src/i18n';
 import { de } from '../../src/locales/de';
 import { en } from '../../src/locales/en';
@@ -9,6 +10,8 @@ import { es } from '../../src/locales/es';
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
 const PLURAL_SUFFIX = /_(zero|one|many|other)$/;
 const AREA_PATTERN = Object.keys(en).join('|');
+const LITERAL_KEY_PATTERN = new RegExp(`['"]((?:${AREA_PATTERN})\\.[\\w.]+)['"]`, 'g');
+const TEMPLATE_KEY_PATTERN = new RegExp(`\`((?:${AREA_PATTERN})\\.[^\`]*\\$\\{[^\`]*)\``, 'g');
 
 function flattenTexts(node, prefix = '') {
   return Object.entries(node).flatMap(([name, value]) =>
@@ -27,6 +30,11 @@ function listMatches(text, pattern) {
   return [...new Set(Array.from(text.matchAll(pattern), (match) => match[1]))];
 }
 
+/** Storage keys and file names can also start with an area's name. */
+function isTranslationKey(text) {
+  return text !== TOKENS_KEY && !/^\w+\.(json|csv|xlsx|pdf)$/.test(text);
+}
+
 /** Turns `staff.statuses.${status}` into a pattern that accepts any value of the expression. */
 function createKeyPattern(template) {
   const literalParts = template.split(/\$\{[^}]*\}/).map((part) => part.replaceAll('.', '\\.'));
@@ -35,27 +43,32 @@ function createKeyPattern(template) {
 
 function listPlaceholders(text) {
   // A singular can spell its count out as a word.
-  return listMatches(text, /\{\{(\w+)/g).filter((name) => name !== 'count').sort();
+  return listMatches(text, /\{\{(\w+)/g)
+    .filter((name) => name !== 'count')
+    .sort();
 }
 
 const englishTexts = new Map(flattenTexts(en));
 const definedKeys = [...englishTexts.keys()].map((key) => key.replace(PLURAL_SUFFIX, ''));
 const sourceCode = readSourceCode();
-const literalKeys = listMatches(sourceCode, new RegExp(`['"]((?:${AREA_PATTERN})\\.[\\w.]+)['"]`, 'g')).filter(
-  (text) => !/\.(json|csv|xlsx|pdf)$/.test(text) || definedKeys.includes(text),
-);
-const keyPatterns = listMatches(sourceCode, new RegExp(`\`((?:${AREA_PATTERN})\\.[^\`]*\\$\\{[^\`]*)\``, 'g')).map(createKeyPattern);
+const literalKeys = listMatches(sourceCode, LITERAL_KEY_PATTERN).filter(isTranslationKey);
+const keyPatterns = listMatches(sourceCode, TEMPLATE_KEY_PATTERN)
+  .filter(isTranslationKey)
+  .map(createKeyPattern);
 
 it('defines every key that the code names', () => {
   expect(literalKeys.filter((key) => !definedKeys.includes(key))).toEqual([]);
 });
 
 it('defines a key for every template in the code', () => {
-  expect(keyPatterns.filter((pattern) => !definedKeys.some((key) => pattern.test(key)))).toEqual([]);
+  expect(keyPatterns.filter((pattern) => !definedKeys.some((key) => pattern.test(key)))).toEqual(
+    [],
+  );
 });
 
 it('defines no key that the code does not use', () => {
-  const isUsed = (key) => literalKeys.includes(key) || keyPatterns.some((pattern) => pattern.test(key));
+  const isUsed = (key) =>
+    literalKeys.includes(key) || keyPatterns.some((pattern) => pattern.test(key));
 
   expect(definedKeys.filter((key) => !isUsed(key))).toEqual([]);
 });
@@ -89,5 +102,7 @@ it.each([
 });
 
 it('inserts names without escaping them', () => {
-  expect(createI18n('en').t('staff.deactivate.title', { name: "O'Neill" })).toBe("Deactivate O'Neill?");
+  expect(createI18n('en').t('staff.deactivate.title', { name: "O'Neill" })).toBe(
+    "Deactivate O'Neill?",
+  );
 });

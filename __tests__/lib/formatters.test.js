@@ -5,7 +5,12 @@ const CURRENT_TIME = Date.parse('2027-01-11T23:30:00Z');
 
 function createBerlinFormatters(language = 'en') {
   const clock = { getTime: () => CURRENT_TIME };
-  return createFormatters({ t: createI18n(language).t, language, timeZone: 'Europe/Berlin', clock });
+  return createFormatters({
+    t: createI18n(language).t,
+    language,
+    timeZone: 'Europe/Berlin',
+    clock,
+  });
 }
 
 it("shows times in the company's zone", () => {

@@ -17,6 +17,9 @@ it('needs every searched word to match', () => {
   expect(matchesSearch('jörg weber', 'Jörg Müller')).toBe(false);
 });
 
-it.each([' ab12\n', 'https://watchpost.test/sign-in?code=ab12'])('extracts the mail code from %j', (pastedText) => {
-  expect(extractMailCode(pastedText)).toBe('ab12');
-});
+it.each([' ab12\n', 'https://watchpost.test/sign-in?code=ab12'])(
+  'extracts the mail code from %j',
+  (pastedText) => {
+    expect(extractMailCode(pastedText)).toBe('ab12');
+  },
+);

@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 
-import { addDaysInZone, fromLocalDateTime, getDateRange, getMinutesBetween, getWeekDates, toLocalDate, toLocalTime } from '../../src/lib/time';
+import {
+  addDaysInZone,
+  fromLocalDateTime,
+  getDateRange,
+  getMinutesBetween,
+  getWeekDates,
+  toLocalDate,
+  toLocalTime,
+} from '../../src/lib/time';
 
 const BERLIN = 'Europe/Berlin';
 
@@ -21,14 +29,28 @@ describe('fromLocalDateTime', () => {
   });
 
   it('inverts toLocalDate and toLocalTime', () => {
-    const instants = fc.date({ min: new Date('2020-01-01'), max: new Date('2035-01-01'), noInvalidDate: true });
-    const timeZones = fc.constantFrom(BERLIN, 'Asia/Kathmandu', 'America/St_Johns', 'Pacific/Auckland');
-    const getWallClock = (instant, zone) => [toLocalDate(instant, zone), toLocalTime(instant, zone)];
+    const instants = fc.date({
+      min: new Date('2020-01-01'),
+      max: new Date('2035-01-01'),
+      noInvalidDate: true,
+    });
+    const timeZones = fc.constantFrom(
+      BERLIN,
+      'Asia/Kathmandu',
+      'America/St_Johns',
+      'Pacific/Auckland',
+    );
+    const getWallClock = (instant, zone) => [
+      toLocalDate(instant, zone),
+      toLocalTime(instant, zone),
+    ];
 
     fc.assert(
       fc.property(instants, timeZones, (instant, timeZone) => {
         const wallClock = getWallClock(instant, timeZone);
-        expect(getWallClock(fromLocalDateTime(...wallClock, timeZone), timeZone)).toEqual(wallClock);
+        expect(getWallClock(fromLocalDateTime(...wallClock, timeZone), timeZone)).toEqual(
+          wallClock,
+        );
       }),
     );
   });

@@ -1,4 +1,11 @@
-import { newPassword, optionalPhone, optionalText, requiredEmail, requiredNumber, requiredText } from '../../src/lib/validation';
+import {
+  newPassword,
+  optionalPhone,
+  optionalText,
+  requiredEmail,
+  requiredNumber,
+  requiredText,
+} from '../../src/lib/validation';
 
 it('refuses required text that is only spaces', () => {
   expect(requiredText().isValidSync('   ')).toBe(false);

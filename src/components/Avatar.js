@@ -1,4 +1,5 @@
 import { getInitials } from '../lib/text';
+
 import { IconTile } from './IconTile';
 
 const TONES = ['primary', 'success', 'accent'];

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../theme';
+
 import { Text } from './Text';
 
 const MAX_COUNT = 99;

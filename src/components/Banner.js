@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useStyles, useTheme } from '../theme';
+
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
 import { useStyles, useTheme } from '../theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -46,7 +47,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { isPending, handlePress } = useExclusivePress(onPress);
+  const { isPending, handlePress } = useExclusivePress(() => !isBusy && onPress());
   const { background, foreground } = VARIANTS[variant];
   const isWaiting = isBusy || isPending;
 
@@ -54,7 +55,7 @@ export function Button({
     <Touchable
       label={accessibilityLabel}
       aria-busy={isWaiting}
-      onPress={isWaiting ? undefined : handlePress}
+      onPress={handlePress}
       style={[
         styles.button,
         styles[size],

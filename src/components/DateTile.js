@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '../hooks/useFormat';
 import { useStyles, useTheme } from '../theme';
+
 import { Text } from './Text';
 import { getToneColor } from './toneColors';
 

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { useStyles } from '../theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,4 +1,5 @@
 import { useStyles } from '../theme';
+
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

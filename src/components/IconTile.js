@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useTheme } from '../theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { getToneColor } from './toneColors';

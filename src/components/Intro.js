@@ -1,4 +1,5 @@
 import { useTheme } from '../theme';
+
 import { IconTile } from './IconTile';
 import { Stack } from './Layout';
 import { Text } from './Text';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../hooks/useServices';
 import { getInitials } from '../lib/text';
 import { useStyles, useTheme } from '../theme';
+
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';

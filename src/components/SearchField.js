@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../theme';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';

@@ -1,4 +1,5 @@
 import { useStyles } from '../theme';
+
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 

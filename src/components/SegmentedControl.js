@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../theme';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

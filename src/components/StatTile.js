@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useStyles, useTheme } from '../theme';
+
 import { Text } from './Text';
 import { getToneColor } from './toneColors';
 import { Touchable } from './Touchable';

@@ -3,6 +3,7 @@ import { createInstance } from 'i18next';
 import { de } from '../locales/de';
 import { en } from '../locales/en';
 import { es } from '../locales/es';
+
 import { DEFAULT_LANGUAGE, resolveLanguage } from './languages';
 
 export { LANGUAGE_OPTIONS, resolveLanguage } from './languages';

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { LANGUAGES } from '../i18n/languages';
+
 import {
   addDaysToDate,
   DAY_MS,

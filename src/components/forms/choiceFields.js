@@ -5,6 +5,7 @@ import { ListCard } from '../lists/ListCard';
 import { SwitchItem } from '../lists/SwitchItem';
 import { SelectSheet } from '../overlays/SelectSheet';
 import { SegmentedControl } from '../SegmentedControl';
+
 import { Field } from './Field';
 import { PickerButton } from './PickerButton';
 

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
+
 import { Field } from './Field';
 import { PickerButton } from './PickerButton';
 

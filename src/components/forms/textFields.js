@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../IconButton';
 import { Input } from '../Input';
+
 import { Field } from './Field';
 
 /**

@@ -53,11 +53,7 @@ export function useAppForm({ schema, defaultValues, onSubmit, shouldConfirmDisca
       ([name]) => name in defaultValues,
     );
     for (const [name, message] of fieldErrors) {
-      form.setError(
-        name,
-        { type: 'server', message },
-        { shouldFocus: true },
-      );
+      form.setError(name, { type: 'server', message }, { shouldFocus: true });
     }
     if (fieldErrors.length === 0) {
       form.setError('root.submit', { message: reportFailure(error) });

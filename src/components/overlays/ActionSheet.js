@@ -1,5 +1,6 @@
 import { ListCard } from '../lists/ListCard';
 import { ListItem } from '../lists/ListItem';
+
 import { Sheet } from './Sheet';
 
 // iOS ignores a picker or dialog that is presented before the sheet has been dismissed.

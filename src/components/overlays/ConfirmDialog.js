@@ -5,6 +5,7 @@ import { useStyles, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Stack } from '../Layout';
 import { Text } from '../Text';
+
 import { ModalBackdrop } from './ModalBackdrop';
 import { SlideIn } from './SlideIn';
 

@@ -54,7 +54,7 @@ export function OverlayProvider({ children }) {
     <OverlayActionsContext value={actions}>
       <OverlayStateContext value={state}>
         {children}
-        {hostIds.length === 0 && <Overlays bottomOffset={insets.bottom} />}
+        {hostIds.length === 0 && <Overlays toastPosition={{ bottom: insets.bottom }} />}
       </OverlayStateContext>
     </OverlayActionsContext>
   );

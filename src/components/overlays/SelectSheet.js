@@ -9,6 +9,7 @@ import { ListItem } from '../lists/ListItem';
 import { VirtualList } from '../lists/VirtualList';
 import { SearchField } from '../SearchField';
 import { EmptyState } from '../states/EmptyState';
+
 import { Sheet } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 7;

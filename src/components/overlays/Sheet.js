@@ -8,6 +8,7 @@ import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Layout';
 import { ListBottomInsetContext } from '../screen/screenContexts';
 import { Text } from '../Text';
+
 import { ModalBackdrop } from './ModalBackdrop';
 import { OverlayHost } from './OverlayHost';
 import { SlideIn } from './SlideIn';
@@ -35,7 +36,7 @@ export function Sheet({
   children,
 }) {
   const { t } = useTranslation();
-  const { size, spacing } = useTheme();
+  const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   if (!isVisible) {
@@ -82,7 +83,7 @@ export function Sheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </SlideIn>
       </KeyboardAvoidingView>
-      <OverlayHost bottomOffset={insets.bottom + (footer ? size.button + spacing.lg : 0)} />
+      <OverlayHost toastPosition={{ top: insets.top }} />
     </ModalBackdrop>
   );
 }

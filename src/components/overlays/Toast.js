@@ -5,6 +5,7 @@ import { useStyles, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+
 import { SlideIn } from './SlideIn';
 
 const ICONS = {
@@ -13,7 +14,7 @@ const ICONS = {
   neutral: 'information-circle',
 };
 
-export function Toast({ message, tone = 'success', onUndo, bottomOffset, onHide }) {
+export function Toast({ message, tone = 'success', onUndo, position, onHide }) {
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
@@ -24,7 +25,7 @@ export function Toast({ message, tone = 'success', onUndo, bottomOffset, onHide 
   }
 
   return (
-    <View style={[styles.container, { bottom: bottomOffset + spacing.md }]}>
+    <View style={[styles.container, position]}>
       <SlideIn
         role="status"
         distance={spacing.md}
@@ -55,6 +56,7 @@ const createStyles = ({ colors, radius, shadows, size, spacing }) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    paddingVertical: spacing.md,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -1,4 +1,5 @@
 import { useReportFailure } from '../states/useReportFailure';
+
 import { useToast } from './overlayContexts';
 
 /**

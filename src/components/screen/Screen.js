@@ -6,6 +6,7 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles, useTheme } from '../../theme';
 import { OverlayHost } from '../overlays/OverlayHost';
+
 import { FixedBody, ScrollingBody } from './ScreenBody';
 import { FloatingInsetContext, ScreenBannerContext } from './screenContexts';
 import { CenteredHeader, LargeHeader } from './ScreenHeader';
@@ -78,7 +79,7 @@ export function Screen({
           >
             {children}
           </Body>
-          {isFocused && <OverlayHost bottomOffset={footer ? 0 : coveredHeight} />}
+          {isFocused && <OverlayHost toastPosition={{ bottom: footer ? 0 : coveredHeight }} />}
         </View>
         {footer && (
           <KeyboardStickyView enabled={isScrollable} offset={{ opened: coveredHeight }}>

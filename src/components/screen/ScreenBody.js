@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useStyles, useTheme } from '../../theme';
+
 import { ListBottomInsetContext } from './screenContexts';
 import { useRefreshControl } from './useRefreshControl';
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ServicesContext } from '../../hooks/useServices';
 import { useTheme } from '../../theme';
+
 import { EmptyState } from './EmptyState';
 
 function CrashNotice({ onRetry }) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
 import { Stack } from '../Layout';
+
 import { EmptyState } from './EmptyState';
 
 /**

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Form, Intro, PasswordField, Screen, SubmitButton } from '../../components';
 import { PASSWORD_LENGTH } from '../../lib/validation';
+
 import { CodeField } from './CodeField';
 import { useAcceptInvite } from './useAcceptInvite';
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Form, Intro, Screen, SubmitButton } from '../../components';
+
 import { CodeField } from './CodeField';
 import { useSignInCode } from './useSignInCode';
 

@@ -17,6 +17,7 @@ import {
   Text,
 } from '../../components';
 import { useStyles, useTheme } from '../../theme';
+
 import { createStyles } from './SignInScreen.styles';
 import { useSignIn } from './useSignIn';
 
@@ -43,7 +44,7 @@ export function SignInScreen({ navigation }) {
             <IconTile icon="shield-half" tone="inverse" size="lg" />
             <Stack gap="xxs">
               <Text variant="brand" color="onHero">
-                Watchpost
+                {t('auth.appName')}
               </Text>
               <Text color="onHeroMuted">{t('auth.tagline')}</Text>
             </Stack>

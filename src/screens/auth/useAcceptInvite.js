@@ -5,6 +5,7 @@ import { useAcceptInviteMutation } from '../../api/generated/endpoints';
 import { useAppForm } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { newPassword } from '../../lib/validation';
+
 import { codeRule } from './CodeField';
 
 const schema = object({ code: codeRule, password: newPassword() });

@@ -8,6 +8,7 @@ import {
 } from '../../api/generated/endpoints';
 import { useAppForm, useRunAction, useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
+
 import { codeRule } from './CodeField';
 
 const schema = object({ code: codeRule });

@@ -16,6 +16,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { LANGUAGE_OPTIONS } from '../../i18n';
 import { DAYS_PER_WEEK } from '../../lib/time';
 import { useTheme } from '../../theme';
+
 import { PlanCard } from './PlanCard';
 import { TimeZoneField } from './TimeZoneField';
 import { useCompanySettings } from './useCompanySettings';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Form, Intro, Screen, SubmitButton, TextField } from '../../components';
 import { useSession } from '../../hooks/useSession';
+
 import { TimeZoneField } from './TimeZoneField';
 import { useCompanySetup } from './useCompanySetup';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Intro, QueryState, Screen, Skeleton } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { DeletionEffects } from '../staff/DeletionEffects';
+
 import { useDeleteAccount } from './useDeleteAccount';
 
 export function DeleteAccountScreen() {

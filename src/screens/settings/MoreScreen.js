@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListCard, ListItem, Screen, Section } from '../../components';
 import { useCompany } from '../../hooks/useCompany';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+
 import { listMoreSections } from './moreSections';
 import { ProfileItem } from './ProfileItem';
 import { useMoreBadges } from './useMoreBadges';

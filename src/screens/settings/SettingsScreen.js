@@ -15,6 +15,7 @@ import { useCompany } from '../../hooks/useCompany';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { LANGUAGE_OPTIONS } from '../../i18n';
+
 import { PasswordSheet } from './PasswordSheet';
 import { ProfileItem } from './ProfileItem';
 import { ProfileSheet } from './ProfileSheet';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Stack } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { getAccountStatus } from '../../lib/staff';
+
 import { DeleteUserSheet } from './DeleteUserSheet';
 import { useAccountActions } from './useAccountActions';
 

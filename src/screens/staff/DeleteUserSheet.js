@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteUserMutation } from '../../api/generated/endpoints';
 import { Button, Sheet, useConfirm, useRunAction } from '../../components';
+
 import { DeletionEffects } from './DeletionEffects';
 
 /** States what deletion removes and keeps, and offers the timesheet export first. */

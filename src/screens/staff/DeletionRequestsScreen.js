@@ -5,6 +5,7 @@ import { Avatar, EmptyState, ListItem, QueryState, Screen, VirtualList } from '.
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { joinDetails } from '../../lib/text';
+
 import { DeleteUserSheet } from './DeleteUserSheet';
 
 export function DeletionRequestsScreen() {

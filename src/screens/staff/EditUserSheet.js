@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateUserMutation } from '../../api/generated/endpoints';
 import { FormSheet, useAppForm, useConfirm, useToast } from '../../components';
+
 import { UserFields, userSchema } from './UserFields';
 
 export function EditUserSheet({ user, onClose }) {

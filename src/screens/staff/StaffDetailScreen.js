@@ -5,6 +5,7 @@ import { useGetUserQuery } from '../../api/generated/endpoints';
 import { IconButton, QueryState, Screen, Skeleton } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { canManageUser } from '../../lib/staff';
+
 import { AccountActions } from './AccountActions';
 import { EditUserSheet } from './EditUserSheet';
 import { UserProfile } from './UserProfile';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Form, Screen, SubmitButton } from '../../components';
+
 import { UserFields } from './UserFields';
 import { useStaffInvite } from './useStaffInvite';
 

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { getAccountStatus } from '../../lib/staff';
 import { joinDetails } from '../../lib/text';
+
 import { useStaff } from './useStaff';
 
 const ROLE_FILTERS = ['guard', 'supervisor', 'admin', 'client'];

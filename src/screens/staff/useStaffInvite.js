@@ -5,6 +5,7 @@ import { useInviteUserMutation } from '../../api/generated/endpoints';
 import { useAppForm, useToast } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { listAssignableRoles } from '../../lib/staff';
+
 import { userSchema } from './UserFields';
 
 export function useStaffInvite({ role, clientId = null }) {
