@@ -1,13 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { TOKENS_KEY } from '../../src/api/tokenStorage';
 import { createI18n, resolveLanguage } from '../../src/i18n';
 import { de } from '../../src/locales/de';
 import { en } from '../../src/locales/en';
 import { es } from '../../src/locales/es';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
+const STORAGE_KEYS = ['auth.tokens'];
 const PLURAL_SUFFIX = /_(zero|one|many|other)$/;
 const AREA_PATTERN = Object.keys(en).join('|');
 const LITERAL_KEY_PATTERN = new RegExp(`['"]((?:${AREA_PATTERN})\\.[\\w.]+)['"]`, 'g');
@@ -32,7 +32,7 @@ function listMatches(text, pattern) {
 
 /** Storage keys and file names can also start with an area's name. */
 function isTranslationKey(text) {
-  return text !== TOKENS_KEY && !/^\w+\.(json|csv|xlsx|pdf)$/.test(text);
+  return !STORAGE_KEYS.includes(text) && !/^\w+\.(json|csv|xlsx|pdf)$/.test(text);
 }
 
 /** Turns `staff.statuses.${status}` into a pattern that accepts any value of the expression. */
