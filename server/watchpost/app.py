@@ -20,10 +20,11 @@ from watchpost.core.database import db, init_database
 from watchpost.core.dependencies import Dependencies
 from watchpost.core.discovery import import_domain_modules
 from watchpost.core.error_handlers import register_error_handlers
-from watchpost.core.http import JsonProvider
+from watchpost.core.http import JsonProvider, add_security_headers
 from watchpost.core.jobs import JobRunner
 from watchpost.core.openapi import configure_openapi
 from watchpost.core.rate_limits import limiter
+from watchpost.core.request_log import register_request_log
 
 _MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 _MAX_BODY_SIZE = 2**20
@@ -33,7 +34,8 @@ _REDIS_TIMEOUTS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
 def create_app(dependencies: Dependencies) -> APIFlask:
     config = dependencies.config
-    config.files_directory.mkdir(parents=True, exist_ok=True)
+    config.data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    config.files_directory.mkdir(exist_ok=True)
 
     app = APIFlask(
         __name__,
@@ -51,6 +53,8 @@ def create_app(dependencies: Dependencies) -> APIFlask:
         JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
         JWT_REFRESH_TOKEN_EXPIRES=timedelta(days=30),
     )
+    register_request_log(app)
+    app.after_request(add_security_headers)
     init_database(app, config.sqlalchemy_url)
     Migrate(app, db, directory=str(_MIGRATIONS_DIRECTORY), render_as_batch=True)
     Babel(app, locale_selector=select_language)

@@ -30,6 +30,13 @@ def create_json_response(body: BaseModel, status: int = 200) -> Response:
     return Response(body.model_dump_json(), status, mimetype="application/json")
 
 
+def add_security_headers(response: Response) -> Response:
+    # Responses are personal, and must not outlive a sign-out in a browser or proxy cache.
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response
+
+
 def allow_upload(max_file_size: int) -> Callable[[View], View]:
     """Raises the body limit of one view. Place it above `@input`."""
     multipart_overhead = 64 * 1024
