@@ -5,7 +5,6 @@ from cryptography.fernet import Fernet
 from pydantic import Field, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-
 _MIN_DISTINCT_CHARACTERS = 12
 
 

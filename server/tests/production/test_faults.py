@@ -1,8 +1,6 @@
 import resource
 import sys
-import time
 from contextlib import contextmanager, suppress
-from datetime import timedelta
 from io import BytesIO
 from threading import Timer
 from uuid import uuid4

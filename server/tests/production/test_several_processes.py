@@ -1,6 +1,5 @@
 import os
 import time
-from datetime import timedelta
 from secrets import token_hex
 from urllib.parse import urlparse
 
@@ -94,7 +93,9 @@ def test_sign_in_works_during_redis_outage(start_servers, redis_proxy, guard):
     first, _second = start_servers()
     redis_proxy.cut()
 
-    response = first.connect_user(guard).post("/auth/login", email=guard.email, password=TEST_PASSWORD)
+    response = first.connect_user(guard).post(
+        "/auth/login", email=guard.email, password=TEST_PASSWORD
+    )
 
     assert response.status_code == 200
 

@@ -1,0 +1,1208 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "de", "es", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("setup_completed", sa.Boolean(), nullable=False),
+        sa.Column("control_room_phone", sa.Text(), nullable=True),
+        sa.Column("first_weekday", sa.Integer(), nullable=False),
+        sa.Column("weekly_hour_limit", sa.Double(), nullable=False),
+        sa.Column("minimum_rest_hours", sa.Double(), nullable=False),
+        sa.Column("late_check_in_minutes", sa.Integer(), nullable=False),
+        sa.Column("breaks_paid", sa.Boolean(), nullable=False),
+        sa.Column("open_shifts_need_approval", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "clients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("contact_email", sa.Text(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("auto_release_incidents", sa.Boolean(), nullable=False),
+        sa.Column("email_reports", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_clients_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_clients_id_company_id")),
+    )
+    with op.batch_alter_table("clients", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_clients_company_id_name"), ["company_id", "name"], unique=False
+        )
+
+    op.create_table(
+        "sites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("welfare_interval_min", sa.Integer(), nullable=True),
+        sa.Column("required_licence_types", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id", "company_id"],
+            ["clients.id", "clients.company_id"],
+            name=op.f("fk_sites_client_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sites_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_sites_id_company_id")),
+    )
+    with op.batch_alter_table("sites", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_sites_client_id"), ["client_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_sites_company_id_name"), ["company_id", "name"], unique=False
+        )
+
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "admin", "supervisor", "guard", "client", name="role", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("employee_number", sa.Text(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("on_duty", sa.Boolean(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "de", "es", name="language", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "device_language",
+            sa.Enum("en", "de", "es", name="language", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("muted_categories", sa.JSON(), nullable=False),
+        sa.Column("invitation_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("connected_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["client_id", "company_id"],
+            ["clients.id", "clients.company_id"],
+            name=op.f("fk_users_client_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint(
+            "company_id", "employee_number", name=op.f("uq_users_company_id_employee_number")
+        ),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_users_id_company_id")),
+    )
+    with op.batch_alter_table("users", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_users_client_id"), ["client_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_users_company_id_role"), ["company_id", "role"], unique=False
+        )
+
+    op.create_table(
+        "checkpoints",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("instruction", sa.Text(), nullable=True),
+        sa.Column("nfc_uid", sa.Text(), nullable=True),
+        sa.Column("qr_code", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_checkpoints_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_checkpoints_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkpoints")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_checkpoints_id_company_id")),
+        sa.UniqueConstraint(
+            "nfc_uid", "company_id", name=op.f("uq_checkpoints_nfc_uid_company_id")
+        ),
+    )
+    with op.batch_alter_table("checkpoints", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_checkpoints_site_id"), ["site_id"], unique=False)
+
+    op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_deletion_requests_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_deletion_requests_user_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_deletion_requests_id_company_id")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_deletion_requests_user_id")),
+    )
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_refresh_token_id", sa.Uuid(), nullable=True),
+        sa.Column("link_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_devices_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_devices_user_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_devices_id_company_id")),
+    )
+    with op.batch_alter_table("devices", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_devices_push_token"), ["push_token"], unique=False)
+        batch_op.create_index(batch_op.f("ix_devices_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "leave_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("from_date", sa.Date(), nullable=False),
+        sa.Column("to_date", sa.Date(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("vacation", "sick", "other", name="leavetype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "withdrawn",
+                name="leavestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decision_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_leave_requests_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_leave_requests_decided_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_leave_requests_guard_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leave_requests")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_leave_requests_id_company_id")),
+    )
+    with op.batch_alter_table("leave_requests", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_leave_requests_company_id_status_to_date"),
+            ["company_id", "status", "to_date"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_leave_requests_guard_id_to_date"), ["guard_id", "to_date"], unique=False
+        )
+
+    op.create_table(
+        "live_positions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_live_positions_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_live_positions_guard_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_live_positions")),
+        sa.UniqueConstraint(
+            "company_id", "guard_id", name=op.f("uq_live_positions_company_id_guard_id")
+        ),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_live_positions_id_company_id")),
+    )
+    op.create_table(
+        "mail_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "magic_link",
+                "invitation",
+                "account_deletion",
+                name="codepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("digest", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_mail_codes_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_mail_codes_user_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_codes")),
+        sa.UniqueConstraint("digest", name=op.f("uq_mail_codes_digest")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_mail_codes_id_company_id")),
+    )
+    with op.batch_alter_table("mail_codes", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_mail_codes_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "alarms",
+                "alerts",
+                "shifts",
+                "leave",
+                "time_records",
+                "incidents",
+                "reports",
+                "chat",
+                "staff",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("subject", sa.JSON(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_notifications_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_notifications_user_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_notifications_id_company_id")),
+    )
+    with op.batch_alter_table("notifications", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_notifications_email_due_at"), ["email_due_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_notifications_push_due_at"), ["push_due_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_notifications_subject_id"), ["subject_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_notifications_user_id_created_at_id"),
+            ["user_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_notifications_user_id_read_at"), ["user_id", "read_at"], unique=False
+        )
+
+    op.create_table(
+        "pay_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("from_date", sa.Date(), nullable=False),
+        sa.Column("to_date", sa.Date(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("approved_by", sa.Uuid(), nullable=False),
+        sa.Column("reopened_by", sa.Uuid(), nullable=True),
+        sa.Column("reopened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reopen_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["approved_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_pay_periods_approved_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_pay_periods_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reopened_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_pay_periods_reopened_by_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pay_periods")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_pay_periods_id_company_id")),
+    )
+    with op.batch_alter_table("pay_periods", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_pay_periods_company_id_end_at"), ["company_id", "end_at"], unique=False
+        )
+
+    op.create_table(
+        "routes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("checkpoint_ids", sa.JSON(), nullable=False),
+        sa.Column("max_gap_min", sa.Integer(), nullable=False),
+        sa.Column("tour_interval_min", sa.Integer(), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("revision_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_routes_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_routes_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_routes")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_routes_id_company_id")),
+    )
+    with op.batch_alter_table("routes", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_routes_site_id"), ["site_id"], unique=False)
+
+    op.create_table(
+        "site_supervisors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_site_supervisors_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_site_supervisors_site_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_site_supervisors_user_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_site_supervisors")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_site_supervisors_id_company_id")),
+        sa.UniqueConstraint("site_id", "user_id", name=op.f("uq_site_supervisors_site_id_user_id")),
+    )
+    op.create_table(
+        "sync_receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Text(), nullable=False),
+        sa.Column("content_digest", sa.Text(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("payload_json", sa.Text(), nullable=False),
+        sa.Column("clock_offset_seconds", sa.Double(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=True),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column(
+            "review_status",
+            sa.Enum(
+                "open", "applied", "dismissed", name="reviewstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("reviewed_by", sa.Uuid(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_sync_receipts_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewed_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_sync_receipts_reviewed_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_sync_receipts_user_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_receipts")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_sync_receipts_id_company_id")),
+        sa.UniqueConstraint(
+            "user_id",
+            "item_id",
+            "content_digest",
+            name=op.f("uq_sync_receipts_user_id_item_id_content_digest"),
+        ),
+    )
+    with op.batch_alter_table("sync_receipts", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_sync_receipts_company_id_review_status"),
+            ["company_id", "review_status"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_sync_receipts_user_id_created_at"),
+            ["user_id", "created_at"],
+            unique=False,
+        )
+
+    op.create_table(
+        "retired_tags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("checkpoint_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("nfc", "qr", name="scanmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("retired_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["checkpoint_id", "company_id"],
+            ["checkpoints.id", "checkpoints.company_id"],
+            name=op.f("fk_retired_tags_checkpoint_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_retired_tags_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_retired_tags")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_retired_tags_id_company_id")),
+    )
+    with op.batch_alter_table("retired_tags", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_retired_tags_checkpoint_id"), ["checkpoint_id"], unique=False
+        )
+
+    op.create_table(
+        "route_revisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("checkpoint_ids", sa.JSON(), nullable=False),
+        sa.Column("max_gap_min", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_route_revisions_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id", "company_id"],
+            ["routes.id", "routes.company_id"],
+            name=op.f("fk_route_revisions_route_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_route_revisions")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_route_revisions_id_company_id")),
+    )
+    with op.batch_alter_table("route_revisions", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_route_revisions_route_id"), ["route_id"], unique=False)
+
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=True),
+        sa.Column("guard_id", sa.Uuid(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "published",
+                "in_progress",
+                "completed",
+                "cancelled",
+                name="shiftstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_shifts_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_shifts_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id", "company_id"],
+            ["routes.id", "routes.company_id"],
+            name=op.f("fk_shifts_route_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_shifts_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_shifts_id_company_id")),
+    )
+    with op.batch_alter_table("shifts", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_shifts_company_id_start_at_id"),
+            ["company_id", "start_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_shifts_guard_id_start_at"), ["guard_id", "start_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_shifts_site_id_start_at"), ["site_id", "start_at"], unique=False
+        )
+
+    op.create_table(
+        "time_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("planned_start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("planned_end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("check_in_received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("check_in_lat", sa.Double(), nullable=True),
+        sa.Column("check_in_lng", sa.Double(), nullable=True),
+        sa.Column("check_in_accuracy_m", sa.Double(), nullable=True),
+        sa.Column("check_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_out_received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_out_lat", sa.Double(), nullable=True),
+        sa.Column("check_out_lng", sa.Double(), nullable=True),
+        sa.Column("flags", sa.JSON(), nullable=False),
+        sa.Column("needs_review", sa.Boolean(), nullable=False),
+        sa.Column("edited_by", sa.Uuid(), nullable=True),
+        sa.Column("edit_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_time_entries_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["edited_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_time_entries_edited_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_time_entries_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "company_id"],
+            ["shifts.id", "shifts.company_id"],
+            name=op.f("fk_time_entries_shift_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_time_entries_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_time_entries_id_company_id")),
+    )
+    with op.batch_alter_table("time_entries", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_time_entries_company_id_check_in_at_id"),
+            ["company_id", "check_in_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_time_entries_company_id_needs_review"),
+            ["company_id", "needs_review"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_time_entries_guard_id_check_in_at"),
+            ["guard_id", "check_in_at"],
+            unique=False,
+        )
+        batch_op.create_index(batch_op.f("ix_time_entries_shift_id"), ["shift_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_time_entries_site_id_check_in_at"),
+            ["site_id", "check_in_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "uq_time_entries_open_guard_id",
+            ["company_id", "guard_id"],
+            unique=True,
+            sqlite_where=sa.text("check_out_at IS NULL"),
+            postgresql_where=sa.text("check_out_at IS NULL"),
+        )
+
+    op.create_table(
+        "tour_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("route_revision_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "completed", "incomplete", name="tourstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("next_index", sa.Integer(), nullable=False),
+        sa.Column("checkpoint_count", sa.Integer(), nullable=False),
+        sa.Column("scan_count", sa.Integer(), nullable=False),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deadline_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_tour_runs_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_tour_runs_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id", "company_id"],
+            ["routes.id", "routes.company_id"],
+            name=op.f("fk_tour_runs_route_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_revision_id", "company_id"],
+            ["route_revisions.id", "route_revisions.company_id"],
+            name=op.f("fk_tour_runs_route_revision_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "company_id"],
+            ["shifts.id", "shifts.company_id"],
+            name=op.f("fk_tour_runs_shift_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_tour_runs_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tour_runs")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_tour_runs_id_company_id")),
+    )
+    with op.batch_alter_table("tour_runs", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_tour_runs_company_id_started_at_id"),
+            ["company_id", "started_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tour_runs_company_id_status"), ["company_id", "status"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tour_runs_deadline_check_at"), ["deadline_check_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tour_runs_guard_id_status"), ["guard_id", "status"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tour_runs_route_id_started_at"), ["route_id", "started_at"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_tour_runs_shift_id"), ["shift_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_tour_runs_site_id_started_at"), ["site_id", "started_at"], unique=False
+        )
+
+    op.create_table(
+        "alert_timers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "alarm",
+                "welfare_check",
+                "skipped_checkpoint",
+                "late_check_in",
+                "missed_tour",
+                name="alerttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("time_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("route_id", sa.Uuid(), nullable=True),
+        sa.Column("interval_min", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_alert_timers_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id", "company_id"],
+            ["routes.id", "routes.company_id"],
+            name=op.f("fk_alert_timers_route_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_alert_timers_site_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["time_entry_id", "company_id"],
+            ["time_entries.id", "time_entries.company_id"],
+            name=op.f("fk_alert_timers_time_entry_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_timers")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_alert_timers_id_company_id")),
+        sa.UniqueConstraint("route_id", name=op.f("uq_alert_timers_route_id")),
+        sa.UniqueConstraint("time_entry_id", name=op.f("uq_alert_timers_time_entry_id")),
+    )
+    with op.batch_alter_table("alert_timers", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_alert_timers_check_at"), ["check_at"], unique=False)
+
+    op.create_table(
+        "breaks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_entry_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_breaks_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["time_entry_id", "company_id"],
+            ["time_entries.id", "time_entries.company_id"],
+            name=op.f("fk_breaks_time_entry_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_breaks")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_breaks_id_company_id")),
+    )
+    with op.batch_alter_table("breaks", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_breaks_time_entry_id"), ["time_entry_id"], unique=False
+        )
+
+    op.create_table(
+        "checkpoint_skips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tour_run_id", sa.Uuid(), nullable=False),
+        sa.Column("checkpoint_id", sa.Uuid(), nullable=False),
+        sa.Column("checkpoint_index", sa.Integer(), nullable=False),
+        sa.Column("skipped_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["checkpoint_id", "company_id"],
+            ["checkpoints.id", "checkpoints.company_id"],
+            name=op.f("fk_checkpoint_skips_checkpoint_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_checkpoint_skips_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tour_run_id", "company_id"],
+            ["tour_runs.id", "tour_runs.company_id"],
+            name=op.f("fk_checkpoint_skips_tour_run_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkpoint_skips")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_checkpoint_skips_id_company_id")),
+        sa.UniqueConstraint(
+            "tour_run_id",
+            "checkpoint_index",
+            name=op.f("uq_checkpoint_skips_tour_run_id_checkpoint_index"),
+        ),
+    )
+    op.create_table(
+        "correction_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("time_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="correctionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decision_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_correction_requests_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_correction_requests_decided_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_correction_requests_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "company_id"],
+            ["shifts.id", "shifts.company_id"],
+            name=op.f("fk_correction_requests_shift_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["time_entry_id", "company_id"],
+            ["time_entries.id", "time_entries.company_id"],
+            name=op.f("fk_correction_requests_time_entry_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_correction_requests")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_correction_requests_id_company_id")),
+    )
+    with op.batch_alter_table("correction_requests", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_correction_requests_company_id_status_created_at"),
+            ["company_id", "status", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_correction_requests_guard_id_created_at"),
+            ["guard_id", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_correction_requests_shift_id"), ["shift_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_correction_requests_time_entry_id"), ["time_entry_id"], unique=False
+        )
+
+    op.create_table(
+        "scans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tour_run_id", sa.Uuid(), nullable=False),
+        sa.Column("checkpoint_id", sa.Uuid(), nullable=False),
+        sa.Column("checkpoint_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("nfc", "qr", name="scanmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("scanned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("flags", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["checkpoint_id", "company_id"],
+            ["checkpoints.id", "checkpoints.company_id"],
+            name=op.f("fk_scans_checkpoint_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_scans_company_id")),
+        sa.ForeignKeyConstraint(
+            ["tour_run_id", "company_id"],
+            ["tour_runs.id", "tour_runs.company_id"],
+            name=op.f("fk_scans_tour_run_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_scans_id_company_id")),
+        sa.UniqueConstraint(
+            "tour_run_id", "checkpoint_index", name=op.f("uq_scans_tour_run_id_checkpoint_index")
+        ),
+    )
+    with op.batch_alter_table("scans", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_scans_company_id_scanned_at_id"),
+            ["company_id", "scanned_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "time_entry_edits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_entry_id", sa.Uuid(), nullable=False),
+        sa.Column("edited_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "created", "changed", "accepted", name="editaction", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("original_values", sa.JSON(), nullable=True),
+        sa.Column("new_values", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_time_entry_edits_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["edited_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_time_entry_edits_edited_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["time_entry_id", "company_id"],
+            ["time_entries.id", "time_entries.company_id"],
+            name=op.f("fk_time_entry_edits_time_entry_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entry_edits")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_time_entry_edits_id_company_id")),
+    )
+    with op.batch_alter_table("time_entry_edits", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_time_entry_edits_time_entry_id"), ["time_entry_id"], unique=False
+        )
+
+    op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "alarm",
+                "welfare_check",
+                "skipped_checkpoint",
+                "late_check_in",
+                "missed_tour",
+                name="alerttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "acknowledged", "closed", name="alertstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("cause_key", sa.Text(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("guard_id", sa.Uuid(), nullable=True),
+        sa.Column("route_id", sa.Uuid(), nullable=True),
+        sa.Column("timer_id", sa.Uuid(), nullable=True),
+        sa.Column("tour_run_id", sa.Uuid(), nullable=True),
+        sa.Column("checkpoint_id", sa.Uuid(), nullable=True),
+        sa.Column("checkpoint_index", sa.Integer(), nullable=True),
+        sa.Column(
+            "skip_cause",
+            sa.Enum(
+                "overdue",
+                "later_scan",
+                "cannot_scan",
+                "tour_ended",
+                name="skipcause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("skip_reason", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("escalate_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("first_escalated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("escalation_count", sa.Integer(), nullable=False),
+        sa.Column("false_alarm_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("done_late_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "resolution",
+            sa.Enum(
+                "scanned_on_time",
+                "checked_in_on_time",
+                "confirmed_on_time",
+                "tour_started_on_time",
+                "checked_out_before_deadline",
+                name="resolution",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("acknowledged_by", sa.Uuid(), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_by", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["acknowledged_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_alerts_acknowledged_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["checkpoint_id", "company_id"],
+            ["checkpoints.id", "checkpoints.company_id"],
+            name=op.f("fk_alerts_checkpoint_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["closed_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_alerts_closed_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_alerts_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_alerts_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id", "company_id"],
+            ["routes.id", "routes.company_id"],
+            name=op.f("fk_alerts_route_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "company_id"],
+            ["shifts.id", "shifts.company_id"],
+            name=op.f("fk_alerts_shift_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_alerts_site_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["timer_id", "company_id"],
+            ["alert_timers.id", "alert_timers.company_id"],
+            name=op.f("fk_alerts_timer_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["tour_run_id", "company_id"],
+            ["tour_runs.id", "tour_runs.company_id"],
+            name=op.f("fk_alerts_tour_run_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+        sa.UniqueConstraint("cause_key", name=op.f("uq_alerts_cause_key")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_alerts_id_company_id")),
+    )
+    with op.batch_alter_table("alerts", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_alerts_company_id_created_at_id"),
+            ["company_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_alerts_company_id_status_created_at"),
+            ["company_id", "status", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(batch_op.f("ix_alerts_escalate_at"), ["escalate_at"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_alerts_guard_id_type_status"),
+            ["guard_id", "type", "status"],
+            unique=False,
+        )
+        batch_op.create_index(batch_op.f("ix_alerts_shift_id"), ["shift_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_alerts_site_id_created_at"), ["site_id", "created_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_alerts_timer_id_occurred_at"), ["timer_id", "occurred_at"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_alerts_tour_run_id"), ["tour_run_id"], unique=False)
