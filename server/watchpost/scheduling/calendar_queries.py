@@ -1,0 +1,72 @@
+"""Loads the input of the eligibility rules, with one query per table."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from watchpost.accounts.queries import get_company
+from watchpost.core.database import get_session
+from watchpost.core.local_time import get_local_date
+from watchpost.core.rows import list_rows
+from watchpost.leave.models import LeaveRequest, LeaveStatus
+from watchpost.scheduling.eligibility import (
+    GuardCalendar,
+    Interval,
+    LeavePeriod,
+    Slot,
+    WorkRules,
+    list_weeks,
+)
+from watchpost.scheduling.models import MAX_SHIFT_DURATION, Shift, ShiftStatus
+from watchpost.scheduling.queries import select_shifts_in_range
+
+
+def get_work_rules() -> WorkRules:
+    company = get_company()
+    return WorkRules(
+        zone=company.zone,
+        first_weekday=company.first_weekday,
+        weekly_limit=timedelta(hours=company.weekly_hour_limit),
+        minimum_rest=timedelta(hours=company.minimum_rest_hours),
+    )
+
+
+def get_context_interval(interval: Interval, rules: WorkRules) -> Interval:
+    """Widens `interval` to all the time that can raise a warning for a shift inside it."""
+    weeks = list_weeks(interval, rules)
+    margin = MAX_SHIFT_DURATION + rules.minimum_rest
+    return min(weeks[0][0], interval[0] - margin), max(weeks[-1][1], interval[1] + margin)
+
+
+def select_approved_leave(interval: Interval, rules: WorkRules) -> Select[LeaveRequest]:
+    return select(LeaveRequest).where(
+        LeaveRequest.status == LeaveStatus.APPROVED,
+        LeaveRequest.to_date >= get_local_date(interval[0], rules.zone),
+        LeaveRequest.from_date <= get_local_date(interval[1], rules.zone),
+    )
+
+
+def load_calendars(
+    guard_ids: Collection[UUID],
+    interval: Interval,
+    rules: WorkRules,
+    excluded_shift_ids: Collection[UUID] = (),
+) -> dict[UUID, GuardCalendar]:
+    """Returns each guard's calendar, complete enough to judge any shift inside `interval`."""
+    calendars: dict[UUID, GuardCalendar] = defaultdict(GuardCalendar)
+    shifts = (
+        select_shifts_in_range(*get_context_interval(interval, rules))
+        .with_only_columns(Shift.guard_id, Shift.id, Shift.site_id, Shift.start_at, Shift.end_at)
+        .where(Shift.guard_id.in_(guard_ids), Shift.status != ShiftStatus.CANCELLED)
+    )
+    for guard_id, shift_id, site_id, start_at, end_at in get_session().execute(shifts):
+        if guard_id and shift_id not in excluded_shift_ids:
+            calendars[guard_id].add_slot(Slot(shift_id, site_id, start_at, end_at))
+    leave = select_approved_leave(interval, rules).where(LeaveRequest.guard_id.in_(guard_ids))
+    for request in list_rows(leave):
+        period = LeavePeriod(request.from_date, request.to_date)
+        calendars[request.guard_id].leave_periods.append(period)
+    return calendars
