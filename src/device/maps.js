@@ -4,8 +4,8 @@ import NativeMapView, { Marker } from 'react-native-maps';
 
 import { useTheme } from '../theme';
 
-/** About 450 m, the closest that the map zooms by itself. */
-const MIN_SPAN_DEGREES = 0.004;
+/** About 170 m, the closest that the map zooms by itself. */
+const MIN_SPAN_DEGREES = 0.0015;
 const FIT_MARGIN_FACTOR = 1.5;
 const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
 

@@ -1,6 +1,7 @@
 const DEFAULT_CENTER = { lat: 53.5438, lng: 9.9912 };
-const SINGLE_POINT_SCALE = 256 * 2 ** 16;
-const FIT_PADDING = 36;
+/** The world's width in pixels at zoom level 17. */
+const MAX_SCALE = 256 * 2 ** 17;
+const FIT_PADDING = 30;
 
 /** Web Mercator, with the whole world in the unit square. */
 function projectToWorld({ lat, lng }) {
@@ -19,7 +20,7 @@ export function fitViewport(points, { width, height }) {
   const xRange = getRange(worldPoints.map(({ x }) => x));
   const yRange = getRange(worldPoints.map(({ y }) => y));
   const scale = Math.min(
-    SINGLE_POINT_SCALE,
+    MAX_SCALE,
     Math.max(width - 2 * FIT_PADDING, 1) / xRange.length,
     Math.max(height - 2 * FIT_PADDING, 1) / yRange.length,
   );

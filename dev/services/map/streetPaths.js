@@ -1,6 +1,7 @@
 const BLOCK_WIDTH = 78;
 const BLOCK_HEIGHT = 56;
-const RIVER_ROW_INTERVAL = 7;
+/** Rows below the center, so that a single pin does not stand in the water. */
+const RIVER_ROW_OFFSET = 2;
 export const GRID_ROTATION_DEGREES = 9;
 
 /** A repeatable pseudo-random number in [0, 1), so that streets stay put when the map moves. */
@@ -27,6 +28,7 @@ export function buildStreetPaths({ left, top, width, height }) {
   const radius = Math.hypot(width, height) / 2;
   const getX = (column) => Math.round((column + hashCell(column, 0) * 0.4) * BLOCK_WIDTH - centerX);
   const getY = (row) => Math.round((row + hashCell(0, row) * 0.4) * BLOCK_HEIGHT - centerY);
+  const riverRow = Math.floor(centerY / BLOCK_HEIGHT) + RIVER_ROW_OFFSET;
   const paths = { parks: '', buildings: '', water: '', streets: '', avenues: '' };
 
   for (const row of listIndexes(centerY, radius, BLOCK_HEIGHT)) {
@@ -34,7 +36,7 @@ export function buildStreetPaths({ left, top, width, height }) {
       const [x, y] = [getX(column), getY(row)];
       const [blockWidth, blockHeight] = [getX(column + 1) - x, getY(row + 1) - y];
       const noise = hashCell(column, row);
-      const isRiver = row % RIVER_ROW_INTERVAL === 0;
+      const isRiver = row === riverRow;
 
       if (isRiver) {
         paths.water += formatRectangle(x, y + 8, blockWidth, blockHeight - 16);

@@ -16,6 +16,8 @@ import {
 } from '../../../components';
 import { AddItem } from '../AddItem';
 
+import { SiteItem } from './SiteItem';
+
 export function ClientSummary({ client }) {
   return (
     <Card variant="hero">
@@ -43,15 +45,7 @@ export function ClientSites({ client, sites }) {
     <Section title={t('sites.client.sites')}>
       <ListCard>
         {sites.map((site) => (
-          <ListItem
-            key={site.id}
-            title={site.name}
-            subtitle={site.address}
-            icon="business-outline"
-            tone={site.archived ? 'neutral' : 'success'}
-            trailing={site.archived && <Pill label={t('sites.archive.archived')} />}
-            onPress={() => navigation.navigate('SiteDetail', { siteId: site.id })}
-          />
+          <SiteItem key={site.id} site={site} />
         ))}
         {!client.archived && (
           <AddItem

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
-  ListItem,
   QueryState,
   Screen,
   SearchField,
   SegmentedControl,
   VirtualList,
 } from '../../../components';
-import { joinDetails } from '../../../lib/text';
 
+import { ClientCard } from './ClientCard';
 import { ClientFormSheet } from './ClientFormSheet';
 import { useClients } from './useClients';
 
@@ -51,24 +50,6 @@ export function ClientsScreen({ navigation }) {
   const [isAdding, setIsAdding] = useState(false);
   const openClient = (client) => navigation.navigate('ClientDetail', { clientId: client.id });
 
-  function renderClient(client) {
-    const { siteNames } = client;
-    const siteSummary = joinDetails(
-      t('sites.clients.siteCount', { count: siteNames.length }),
-      siteNames.join(', '),
-    );
-    return (
-      <ListItem
-        title={client.name}
-        subtitle={siteNames.length > 0 ? siteSummary : t('sites.clients.noSites')}
-        subtitleLineCount={2}
-        icon="briefcase-outline"
-        tone={client.archived ? 'neutral' : 'primary'}
-        onPress={() => openClient(client)}
-      />
-    );
-  }
-
   return (
     <Screen
       title={t('sites.clients.title')}
@@ -100,7 +81,10 @@ export function ClientsScreen({ navigation }) {
         {() => (
           <VirtualList
             items={clients}
-            renderItem={renderClient}
+            variant="plain"
+            renderItem={(client) => (
+              <ClientCard client={client} onPress={() => openClient(client)} />
+            )}
             empty={<NoClients isSearching={searchText !== ''} isArchived={isArchived} />}
             onRefresh={query.refetch}
           />

@@ -13,12 +13,10 @@ export function useClients() {
   const clients = clientsQuery.items
     .map((client) => ({
       ...client,
-      siteNames: sitesQuery.items
-        .filter((site) => site.client_id === client.id)
-        .map((site) => site.name),
+      sites: sitesQuery.items.filter((site) => site.client_id === client.id),
     }))
-    .filter((client) =>
-      matchesSearch(searchText, client.name, client.contact_email, ...client.siteNames),
+    .filter(({ name, contact_email: contactEmail, sites }) =>
+      matchesSearch(searchText, name, contactEmail, ...sites.map((site) => site.name)),
     );
 
   return {
