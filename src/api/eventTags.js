@@ -1,8 +1,16 @@
 /** The cache tags that each socket event invalidates. A tag is an endpoint's OpenAPI tag. */
 export const TAGS_BY_EVENT = {
   'company:changed': ['company', 'me', 'offline-snapshot'],
-  'user:changed': ['users', 'me', 'privacy', 'live-ops'],
-  'site:changed': ['clients', 'sites', 'checkpoints', 'routes', 'offline-snapshot', 'coverage'],
+  'user:changed': ['users', 'me', 'privacy', 'live-ops', 'chat-contacts', 'conversations'],
+  'site:changed': [
+    'clients',
+    'sites',
+    'checkpoints',
+    'routes',
+    'offline-snapshot',
+    'coverage',
+    'conversations',
+  ],
   'shift:changed': [
     'shifts',
     'offline-snapshot',
@@ -11,6 +19,7 @@ export const TAGS_BY_EVENT = {
     'staffing',
     'leave-requests',
     'timesheets',
+    'conversations',
   ],
   'leave:changed': ['leave-requests', 'shifts'],
   'time_entry:changed': [
@@ -32,6 +41,9 @@ export const TAGS_BY_EVENT = {
   'review:changed': ['timesheets'],
   'conversation:changed': ['conversations'],
   'message:new': ['conversations'],
+  'message:ack': ['conversations'],
+  'message:changed': ['conversations'],
+  'message_report:changed': ['message-reports'],
   'notification:new': ['notifications'],
   'notification:changed': ['notifications'],
 };

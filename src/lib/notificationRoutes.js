@@ -2,7 +2,7 @@ const toConversation = (subject) => ['Conversation', { conversationId: subject.c
 const toIncident = (subject) => ['IncidentDetail', { incidentId: subject.incident_id }];
 const toTimeEntry = (subject) => ['TimeEntryDetail', { timeEntryId: subject.time_entry_id }];
 
-// In each table, the first key that is a subject id or the category of the notification wins.
+// In each table, the first key that is a subject id, the type or the category wins.
 const GUARD_ROUTES = {
   conversation_id: toConversation,
   incident_id: toIncident,
@@ -18,6 +18,7 @@ const GUARD_ROUTES = {
 };
 
 const PLANNER_ROUTES = {
+  correction_requested: () => ['ReviewQueue'],
   message_report_id: () => ['MessageReports'],
   conversation_id: toConversation,
   alert_id: (subject) => ['AlertDetail', { alertId: subject.alert_id }],
@@ -54,11 +55,11 @@ const ROUTES_BY_ROLE = {
  * Returns the `[routeName, params]` that a tap on a notification opens.
  *
  * @param {string} role
- * @param {{ category?: string }} payload The category and the subject ids, such as `shift_id`.
+ * @param {{ type?: string, category?: string }} payload Also holds subject ids such as `shift_id`.
  */
 export function getNotificationRoute(role, payload) {
   const entry = Object.entries(ROUTES_BY_ROLE[role]).find(
-    ([key]) => payload[key] || payload.category === key,
+    ([key]) => payload[key] || payload.type === key || payload.category === key,
   );
   return entry ? entry[1](payload) : ['Inbox'];
 }

@@ -5,6 +5,7 @@ import { startLiveUpdates } from '../api/liveUpdates';
 import { openSocket } from '../api/socket';
 import { createOutbox } from '../outbox/createOutbox';
 import { startSending } from '../outbox/startSending';
+import { receiveMessage, replaceMessage } from '../store/chatSlice';
 import { updateConnection } from '../store/connectionSlice';
 
 import { startPruning } from './startPruning';
@@ -39,6 +40,8 @@ export function startUserSession(runtime, userId) {
     sending.retryNow();
   });
   socket.on('disconnect', () => store.dispatch(updateConnection({ isSocketConnected: false })));
+  socket.on('message:new', (message) => store.dispatch(receiveMessage(message)));
+  socket.on('message:changed', (message) => store.dispatch(replaceMessage(message)));
 
   const unsubscribeFromNetwork = services.network.subscribe((hasNetwork) => {
     setHasNetwork(hasNetwork);

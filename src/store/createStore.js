@@ -3,10 +3,11 @@ import { persistStore } from 'redux-persist';
 
 import { baseApi } from '../api/baseApi';
 
+import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { createFileStorage } from './fileStorage';
-import { persistStateKey, QUERY_CACHE_OPTIONS } from './persistence';
+import { CHAT_OPTIONS, persistStateKey, QUERY_CACHE_OPTIONS } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { workingDataSlice } from './workingDataSlice';
@@ -24,6 +25,7 @@ const PHONE_OWNED_STATE = {
 /** Stored, and cleared by `resetApiState` at every sign-in and sign-out. */
 const SERVER_CACHE_STATE = {
   workingData: { reducer: workingDataSlice.reducer },
+  chat: { reducer: chatSlice.reducer, options: CHAT_OPTIONS },
   [baseApi.reducerPath]: { reducer: baseApi.reducer, options: QUERY_CACHE_OPTIONS },
 };
 

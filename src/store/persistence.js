@@ -10,6 +10,7 @@ const STORE_VERSION = 1;
 const MIGRATIONS = {};
 
 const MAX_STORED_QUERY_COUNT = 100;
+const MAX_STORED_MESSAGE_COUNT = 200;
 const QUERY_WRITE_THROTTLE_MS = 1000;
 
 /** RTK Query does not restore a pending entry, although one that is refetching holds data. */
@@ -28,6 +29,14 @@ export const QUERY_CACHE_OPTIONS = {
   throttle: QUERY_WRITE_THROTTLE_MS,
   // `extractRehydrationInfo` in baseApi.js restores the entries.
   stateReconciler: false,
+};
+
+export const CHAT_OPTIONS = {
+  transforms: [
+    createTransform((messages) => messages.slice(-MAX_STORED_MESSAGE_COUNT), null, {
+      blacklist: ['_persist'],
+    }),
+  ],
 };
 
 export function persistStateKey({ key, reducer, options, storage, onWriteError }) {

@@ -12,12 +12,10 @@ from watchpost.chat.schemas import (
     ConversationPage,
     MessagePage,
     MessageQuery,
-    UnreadMessageCount,
 )
 from watchpost.core.database import read_transaction, write_transaction
 from watchpost.core.http import create_blueprint
 from watchpost.core.pagination import RowPage, paginate
-from watchpost.core.rows import list_rows
 from watchpost.core.schemas import PageQuery
 
 blueprint = create_blueprint("conversations")
@@ -62,17 +60,6 @@ def list_conversations(query: PageQuery) -> ConversationPage:
 def open_conversation(body: ConversationCreate) -> ConversationOut:
     """Answers the caller's one-to-one conversation with `user_id`, also if it exists already."""
     return _serialize_conversation(service.open_direct_conversation(get_actor(), body.user_id))
-
-
-@blueprint.get("/conversations/unread-count")
-@require_roles(*STAFF_ROLES)
-@blueprint.output(UnreadMessageCount)
-@transactional
-def get_unread_message_count() -> UnreadMessageCount:
-    actor = get_actor()
-    ids = list_rows(queries.select_listed_conversations(actor).with_only_columns(Conversation.id))
-    unread_counts = queries.count_unread_messages(actor.id, ids)
-    return UnreadMessageCount(unread_count=sum(unread_counts.values()))
 
 
 @blueprint.get("/conversations/<uuid:conversation_id>")

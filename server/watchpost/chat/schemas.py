@@ -58,10 +58,6 @@ class ConversationCreate(InputSchema):
     user_id: UUID
 
 
-class UnreadMessageCount(OutputSchema):
-    unread_count: int
-
-
 class ConversationJoin(InputSchema):
     conversation_ids: list[UUID] = Field(max_length=500)
 

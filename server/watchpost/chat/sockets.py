@@ -16,7 +16,7 @@ from watchpost.chat.schemas import (
     MessageSendResult,
 )
 from watchpost.core.database import read_transaction, write_transaction
-from watchpost.core.events import get_socketio
+from watchpost.core.events import get_socket_server
 from watchpost.core.rows import get_row, list_rows
 
 
@@ -56,7 +56,7 @@ def announce_typing(actor: Actor, body: ConversationReference) -> None:
     rooms = [_get_typing_room(conversation.id, user_id) for user_id in recipient_ids]
     # An empty `to` would broadcast to every socket.
     if rooms:
-        get_socketio().server.emit("typing", to_jsonable_python(payload), to=rooms)
+        get_socket_server().emit("typing", to_jsonable_python(payload), to=rooms)
 
 
 SOCKET_EVENTS = [

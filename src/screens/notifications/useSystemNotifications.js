@@ -11,7 +11,7 @@ import { useOpenNotification } from './useOpenNotification';
 function isConversationOnScreen(conversationId) {
   const { name, params } = navigationRef.getCurrentRoute() ?? {};
   return (
-    AppState.currentState === 'active' &&
+    AppState.currentState !== 'background' &&
     name === 'Conversation' &&
     params.conversationId === conversationId
   );

@@ -29,6 +29,7 @@ const ICON_BY_TYPE = {
   welfare_confirmation: 'heart-outline',
   instruction_acknowledgement: 'reader-outline',
   handover_note: 'create-outline',
+  correction_request: 'create-outline',
   chat_message: 'chatbubble-outline',
 };
 
