@@ -9,7 +9,7 @@ from tests.support.chat import (
     open_direct,
     send_message,
 )
-from tests.support.http import get_body, get_error, list_events, list_push_types
+from tests.support.http import get_error, list_events, list_push_types
 
 
 @pytest.fixture
@@ -24,7 +24,7 @@ def report(supervisor, guard, conversation):
 
 
 def block_user(user, peer):
-    get_body(user.put(f"/blocked-users/{peer.id}"), 204)
+    assert user.put(f"/blocked-users/{peer.id}").status_code == 204
 
 
 @pytest.mark.parametrize("sender_role", ["supervisor", "guard"])
