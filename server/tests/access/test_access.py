@@ -2,42 +2,18 @@
 
 import dataclasses
 import re
-from importlib import import_module
-from pathlib import Path
 
 import pytest
 from pydantic_core import to_jsonable_python
 from sqlalchemy import select
 
-from tests.support.access import PUBLIC
-from tests.support.http import ApiClient
+from tests.support.access import PUBLIC, get_caller, list_access_rules, send_call
 from watchpost.core.database import get_session
 from watchpost.core.models import Base
 
-RULES = [
-    rule
-    for path in sorted(Path(__file__).parent.glob("*_rules.py"))
-    for rule in import_module(f"tests.access.{path.stem}").ACCESS_RULES
-]
+RULES = list_access_rules()
 PROTECTED_RULES = [rule for rule in RULES if rule.roles != PUBLIC]
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
-
-
-def get_caller(company, role):
-    if role == "anonymous":
-        return ApiClient(company.app)
-    return company.client_user if role == "client" else getattr(company, role)
-
-
-def send_call(caller, rule, call):
-    method, path = rule.route.split()
-    return caller.request(
-        method,
-        re.sub(r"\{\w+\}", "{}", path).format(*call.ids),
-        call.headers,
-        query_string=to_jsonable_python(call.query),
-        **({"data": call.form} if call.form else {"json": to_jsonable_python(call.json)}),
-    )
 
 
 def list_row_ids(company):

@@ -1,5 +1,12 @@
+import re
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from importlib import import_module
+from pathlib import Path
+
+from pydantic_core import to_jsonable_python
+
+from tests.support.http import ApiClient
 
 ADMIN = ("admin",)
 PLANNERS = ("admin", "supervisor")
@@ -32,3 +39,28 @@ class AccessRule:
     route: str
     roles: tuple[str, ...]
     arrange: Callable = lambda _company: Call()
+
+
+def list_access_rules():
+    return [
+        rule
+        for path in sorted(Path(__file__).parents[1].glob("access/*_rules.py"))
+        for rule in import_module(f"tests.access.{path.stem}").ACCESS_RULES
+    ]
+
+
+def get_caller(company, role):
+    if role == "anonymous":
+        return ApiClient(company.app)
+    return company.client_user if role == "client" else getattr(company, role)
+
+
+def send_call(caller, rule, call):
+    method, path = rule.route.split()
+    return caller.request(
+        method,
+        re.sub(r"\{\w+\}", "{}", path).format(*call.ids),
+        call.headers,
+        query_string=to_jsonable_python(call.query),
+        **({"data": call.form} if call.form else {"json": to_jsonable_python(call.json)}),
+    )
