@@ -28,6 +28,16 @@ it('sets a company up with a searched time zone', async () => {
   });
 });
 
+it('leads from the setup to Clients', async () => {
+  const { admin } = await createCompany({ isSetupCompleted: false });
+  await renderApp({ account: admin });
+
+  await fillField('Company name', 'Vigilancia Sur');
+  await pressControl('Continue');
+
+  expect(await screen.findByRole('heading', { name: 'Clients and sites' })).toBeOnTheScreen();
+});
+
 it('saves changed settings', async () => {
   const admin = await openCompanySettings();
 

@@ -50,6 +50,15 @@ it('shows that an address already has an account', async () => {
   await submitInvitation(guard.email);
 
   expect(await screen.findByText('This e-mail address already has an account.')).toBeOnTheScreen();
+  expect(screen.queryByText('Check the marked fields.')).toBeNull();
+});
+
+it('points to a missing choice, which cannot take the focus', async () => {
+  await renderApp({ account: company.admin, route: 'StaffInvite', params: { role: 'client' } });
+
+  await submitInvitation(`${randomUUID()}@example.com`);
+
+  expect(await screen.findByText('Check the marked fields.')).toBeOnTheScreen();
 });
 
 it('warns that deactivation opens future shifts', async () => {

@@ -1,4 +1,5 @@
 import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -14,10 +15,19 @@ export function Form({ form, children }) {
   );
 }
 
+/** An invalid text field takes the focus and scrolls into view. Other fields can be off screen. */
+function hasOnlyUnfocusableErrors({ root: _root, ...fieldErrors }) {
+  const errors = Object.values(fieldErrors);
+  return errors.length > 0 && !errors.some((error) => error.ref?.focus);
+}
+
 /** Submits `form`, and shows above itself why that failed. Takes the props of Button. */
 export function SubmitButton({ form, ...buttonProps }) {
+  const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const failureMessage = errors.root?.submit?.message;
+  const failureMessage = hasOnlyUnfocusableErrors(errors)
+    ? t('common.validation.checkFields')
+    : errors.root?.submit?.message;
   return (
     <Stack gap="sm">
       {failureMessage ? <Banner tone="danger" message={failureMessage} /> : null}

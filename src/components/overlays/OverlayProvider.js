@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayActionsContext, OverlayStateContext } from './overlayContexts';
@@ -27,6 +27,12 @@ export function OverlayProvider({ children }) {
     );
     return () => clearTimeout(timeoutId);
   }, [toast]);
+
+  // The keyboard would cover a dialog's buttons, or the toast that reports a failure.
+  const needsAttention = dialogs.length > 0 || toast?.tone === 'danger';
+  useEffect(() => {
+    if (needsAttention) Keyboard.dismiss();
+  }, [needsAttention]);
 
   const actions = useMemo(
     () => ({

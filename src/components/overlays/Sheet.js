@@ -45,7 +45,12 @@ export function Sheet({
 
   return (
     <ModalBackdrop label={title} onClose={onClose} style={{ paddingTop: insets.top + spacing.xxl }}>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
         <SlideIn
           distance={SLIDE_DISTANCE}
           style={[
