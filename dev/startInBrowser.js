@@ -17,10 +17,11 @@ const browserStorage = {
 
 /** The overlay has its own root, so that it stays above the app's modals. */
 function mountOverlay(props) {
+  const Overlay = () => <SimulatorOverlay {...props} />;
   const rootTag = document.body.appendChild(document.createElement('div'));
   rootTag.style.cssText = 'position:fixed;inset:0;z-index:10000;display:flex;pointer-events:none';
-  AppRegistry.registerComponent('overlay', () => SimulatorOverlay);
-  AppRegistry.runApplication('overlay', { rootTag, initialProps: props });
+  AppRegistry.registerComponent('overlay', () => Overlay);
+  AppRegistry.runApplication('overlay', { rootTag });
 }
 
 export function startInBrowser(defaultApiUrl) {

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AccountsTab } from './AccountsTab';
 import { ClockTab } from './ClockTab';
 import { Chip, ChipRow, PANEL_COLORS, Row } from './controls';
-import { MessagesTab } from './MessagesTab';
+import { InboxTab } from './InboxTab';
 import { PhoneTab } from './PhoneTab';
 import { TagsTab } from './TagsTab';
 import { useSimulatorValue } from './useSimulatorValue';
@@ -13,7 +13,7 @@ const TABS = {
   Accounts: AccountsTab,
   Tags: TagsTab,
   Phone: PhoneTab,
-  Messages: MessagesTab,
+  Inbox: InboxTab,
   Clock: ClockTab,
 };
 

@@ -10,11 +10,17 @@ import {
 import { combineQueries } from './combineQueries';
 
 const FIRST_ROW = { limit: 1 };
+/** A company with more drafts than this no longer needs guidance. */
+const MAX_DRAFT_COUNT = 5;
 
-/** Returns the steps to a company's first shift, or null while loading and once it has one. */
+function hasFinishedSetup(shifts) {
+  return Boolean(shifts.next_cursor) || shifts.items.some((shift) => shift.status !== 'draft');
+}
+
+/** The steps to a company's first published shift, or null while loading and afterwards. */
 export function useSetupSteps() {
-  const { data: shifts } = useListShiftsQuery(FIRST_ROW);
-  const skip = shifts?.items.length !== 0;
+  const { data: shifts } = useListShiftsQuery({ limit: MAX_DRAFT_COUNT });
+  const skip = !shifts || hasFinishedSetup(shifts);
   const { data } = combineQueries({
     clients: useListClientsQuery(FIRST_ROW, { skip }),
     sites: useListSitesQuery(FIRST_ROW, { skip }),

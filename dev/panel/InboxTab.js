@@ -49,7 +49,7 @@ function PushList({ simulator, onDone }) {
   ));
 }
 
-export function MessagesTab(props) {
+export function InboxTab(props) {
   const [kind, setKind] = useState('mail');
   return (
     <>
