@@ -1,6 +1,6 @@
 import { createSerialQueue } from '../lib/serialQueue';
 
-import { ALARM_TYPE } from './items';
+import { isAlarm } from './items';
 import { createItemStorage } from './itemStorage';
 
 /**
@@ -43,7 +43,7 @@ export function createOutbox(services, userId) {
       await storage.writeItem(item);
     } catch (error) {
       // A full disk must not stop an alarm, so it is sent from memory.
-      if (item.type !== ALARM_TYPE) throw error;
+      if (!isAlarm(item)) throw error;
       crashReporter.recordError(error);
     }
     setItems([...items, item]);

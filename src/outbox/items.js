@@ -15,10 +15,14 @@
  * @property {OutboxFile[]} files An incident's photos.
  */
 
-export const ALARM_TYPE = 'alarm';
 export const CHAT_MESSAGE_TYPE = 'chat_message';
 
 const STATE_BY_STATUS = { applied: 'applied', duplicate: 'applied', rejected: 'rejected' };
+
+/** An alarm, or the report that it was false, which must follow it. */
+export function isAlarm({ type }) {
+  return type === 'alarm' || type === 'false_alarm';
+}
 
 /** Converts one result of `POST /sync` to the fields that it changes in an item. */
 export function toOutcome({ status, code = null, message = null }) {

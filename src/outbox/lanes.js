@@ -2,7 +2,7 @@ import { isTransientError } from '../api/errors';
 import { uploadFile } from '../api/transfers';
 
 import { takeBatch, toSyncItem } from './batches';
-import { ALARM_TYPE, CHAT_MESSAGE_TYPE, getPendingFiles, toOutcome } from './items';
+import { CHAT_MESSAGE_TYPE, getPendingFiles, isAlarm, toOutcome } from './items';
 
 const SYNC_TIMEOUT_MS = 60_000;
 const ALARM_TIMEOUT_MS = 10_000;
@@ -86,13 +86,13 @@ async function sendChatMessage([{ id, payload }], { outbox, socket }) {
 /** @type {Lane[]} */
 export const LANES = [
   {
-    isWaiting: ({ state, type }) => state === 'pending' && type === ALARM_TYPE,
+    isWaiting: (item) => item.state === 'pending' && isAlarm(item),
     send: (alarms, context) => postBatch(alarms, context, ALARM_TIMEOUT_MS),
     getRetryDelay: () => ALARM_RETRY_DELAY_MS,
   },
   {
-    isWaiting: ({ state, type }) =>
-      state === 'pending' && type !== ALARM_TYPE && type !== CHAT_MESSAGE_TYPE,
+    isWaiting: (item) =>
+      item.state === 'pending' && !isAlarm(item) && item.type !== CHAT_MESSAGE_TYPE,
     send: (items, context) => postBatch(items, context, SYNC_TIMEOUT_MS),
   },
   {

@@ -102,7 +102,7 @@ it('leads to the system settings while notifications are blocked', async () => {
 it('mutes a category', async () => {
   await renderApp({ account: guard, route: 'NotificationPreferences' });
 
-  fireEvent(await screen.findByLabelText('Time records'), 'valueChange', false);
+  fireEvent.press(await screen.findByRole('switch', { name: 'Time records' }));
 
   await waitFor(async () =>
     expect((await guard.api.get('/me')).muted_categories).toEqual(['time_records']),

@@ -26,6 +26,7 @@ const ICON_BY_TYPE = {
   incident: 'document-text-outline',
   photo: 'image-outline',
   alarm: 'alert-circle-outline',
+  false_alarm: 'close-circle-outline',
   welfare_confirmation: 'heart-outline',
   instruction_acknowledgement: 'reader-outline',
   handover_note: 'create-outline',
