@@ -26,6 +26,7 @@ class LeaveRequest(CompanyRow, Base):
     __table_args__ = (
         Index(None, "guard_id", "to_date"),
         Index(None, "company_id", "status", "to_date"),
+        Index(None, "company_id", "created_at", "id"),
     )
 
     guard_id: Mapped[UUID] = reference("users")

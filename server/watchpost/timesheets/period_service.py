@@ -1,0 +1,84 @@
+from datetime import datetime
+from uuid import UUID
+
+from flask_babel import gettext as _
+
+from watchpost.accounts.models import Company, Role
+from watchpost.accounts.queries import list_user_ids
+from watchpost.core.clock import get_current_time
+from watchpost.core.database import get_company_id
+from watchpost.core.errors import RuleError
+from watchpost.core.languages import format_day
+from watchpost.core.local_time import get_day_range
+from watchpost.core.rows import add_row, find_row, list_rows, lock_row
+from watchpost.timesheets.correction_queries import select_missing_entry_requests
+from watchpost.timesheets.events import emit_review_changed
+from watchpost.timesheets.models import CorrectionStatus, PayPeriod
+from watchpost.timesheets.period_queries import select_locked_periods
+from watchpost.timesheets.queries import check_date_range, load_timesheet
+from watchpost.timesheets.schemas import TimesheetFilters, TimesheetRange
+
+
+def lock_time_records() -> Company:
+    """Serializes approvals, edits and correction requests, each of which checks the others."""
+    return lock_row(Company, get_company_id())
+
+
+def approve_period(actor_id: UUID, dates: TimesheetRange) -> PayPeriod:
+    check_date_range(dates)
+    company = lock_time_records()
+    start_at, end_at = get_day_range(dates.from_date, dates.to_date, company.zone)
+    if end_at > get_current_time():
+        raise RuleError(
+            "period_not_ended",
+            _("A period can be approved once its last day is over."),
+            f"to_date={dates.to_date} has not ended",
+            field="to_date",
+        )
+    if other := find_row(select_locked_periods(start_at, end_at)):
+        raise RuleError(
+            "period_overlap",
+            _(
+                "%(first_day)s to %(last_day)s is already approved.",
+                first_day=format_day(other.from_date),
+                last_day=format_day(other.to_date),
+            ),
+            f"The range overlaps the approved period id={other.id}",
+        )
+    _check_resolved(dates, start_at, end_at)
+    emit_review_changed(*list_user_ids(Role.GUARD))
+    return add_row(
+        PayPeriod(**dates.model_dump(), start_at=start_at, end_at=end_at, approved_by=actor_id)
+    )
+
+
+def reopen_period(actor_id: UUID, period_id: UUID, reason: str) -> PayPeriod:
+    period = lock_row(PayPeriod, period_id)
+    if period.reopened_at:
+        raise RuleError(
+            "period_reopened",
+            _("This period has already been reopened."),
+            f"Period id={period_id} has reopened_at={period.reopened_at}",
+        )
+    period.reopened_by = actor_id
+    period.reopened_at = get_current_time()
+    period.reopen_reason = reason
+    emit_review_changed(*list_user_ids(Role.GUARD))
+    return period
+
+
+def _check_resolved(dates: TimesheetRange, start_at: datetime, end_at: datetime) -> None:
+    entries = load_timesheet(dates, TimesheetFilters()).unresolved_entries
+    requests = list_rows(
+        select_missing_entry_requests(start_at, end_at).filter_by(status=CorrectionStatus.PENDING)
+    )
+    if entries or requests:
+        raise RuleError(
+            "period_unresolved",
+            _(
+                "Settle the period's open entries and correction requests first (%(count)s).",
+                count=len(entries) + len(requests),
+            ),
+            f"The period has {len(entries)} unresolved entries and {len(requests)} pending "
+            "requests for a missing entry",
+        )
