@@ -14,7 +14,9 @@ from watchpost.sites.models import Route, Site
 from watchpost.timekeeping.models import TimeEntry
 
 # Later items of the same backlog may still meet a deadline that has already passed.
-BACKLOG_DELAY = timedelta(seconds=10)
+_BACKLOG_DELAY = timedelta(seconds=10)
+# An older entry that is still open is a forgotten check-out.
+_MAX_ENTRY_AGE = MAX_SHIFT_DURATION + timedelta(hours=2)
 
 
 def lock_timers(condition: ColumnElement[bool]) -> list[AlertTimer]:
@@ -70,7 +72,7 @@ def expire_timer(timer: AlertTimer) -> None:
 
 def _start_timer(timer: AlertTimer, interval_min: int, start_at: datetime) -> None:
     timer.interval_min, timer.started_at = interval_min, start_at
-    timer.check_at = max(timer.deadline_at, get_current_time() + BACKLOG_DELAY)
+    timer.check_at = max(timer.deadline_at, get_current_time() + _BACKLOG_DELAY)
     add_row(timer)
 
 
@@ -90,15 +92,14 @@ def _lock_alerts_since(timer: AlertTimer, instant: datetime) -> list[Alert]:
 def _find_responsible_entry(timer: AlertTimer, instant: datetime) -> TimeEntry | None:
     """Returns the entry of a guard who had the timer's duty at `instant`."""
     statement = select(TimeEntry).where(
-        TimeEntry.check_in_at <= instant,
-        TimeEntry.check_out_at.is_(None) | (TimeEntry.check_out_at > instant),
+        TimeEntry.check_out_at.is_(None) | (TimeEntry.check_out_at > instant)
     )
     if timer.time_entry_id:
         return find_row(statement.where(TimeEntry.id == timer.time_entry_id))
     return find_row(
         statement.where(
             TimeEntry.site_id == timer.site_id,
-            TimeEntry.check_in_at > instant - 2 * MAX_SHIFT_DURATION,
+            TimeEntry.check_in_at.between(instant - _MAX_ENTRY_AGE, instant),
         ).order_by(TimeEntry.check_in_at)
     )
 
