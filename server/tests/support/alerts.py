@@ -1,0 +1,41 @@
+from collections import Counter
+
+from tests.support.companies import SITE_POSITION
+
+
+class PushLog:
+    """Hands out each push once, so that a scenario accounts for all of them."""
+
+    def __init__(self, pushes):
+        self._pushes = pushes
+
+    def take_pushes(self):
+        """Returns how often each `(user_id, type)` was pushed since the last call."""
+        counts = Counter((push["user_id"], push["payload"]["type"]) for push in self._pushes)
+        self._pushes.clear()
+        return counts
+
+    def assert_pushed(self, push_type, *users):
+        assert self.take_pushes() == Counter((user.id, push_type) for user in users)
+
+    def assert_nothing_pushed(self):
+        assert self.take_pushes() == Counter()
+
+
+def check_in(guard, shift, **payload):
+    return guard.apply_item("check_in", shift_id=shift["id"], **SITE_POSITION | payload)
+
+
+def build_scan(guard, tour_id, checkpoint, **payload):
+    tag = {"method": "nfc", "tag_value": checkpoint["nfc_uid"]}
+    return guard.build_item("scan", tour_run_id=tour_id, **tag | SITE_POSITION | payload)
+
+
+def scan_checkpoint(guard, tour_id, checkpoint, **payload):
+    [result] = guard.sync_items(build_scan(guard, tour_id, checkpoint, **payload))
+    assert result["status"] == "applied", result
+
+
+def get_only_alert(company):
+    [alert] = company.admin.list_rows("/alerts")
+    return alert
