@@ -113,7 +113,9 @@ def test_backlog_with_a_long_gap_raises_an_alert_that_does_not_escalate(
     push_log.assert_pushed("welfare_check", supervisor)
 
 
-def test_interval_set_mid_shift_counts_from_then(company, supervisor, shift, push_log, advance_time):
+def test_interval_set_mid_shift_counts_from_then(
+    company, supervisor, shift, push_log, advance_time
+):
     check_in(company.guard, shift)
     set_welfare_interval(company, 30)
 

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, select
 from watchpost.alerts.lifecycle_service import mark_done_late, raise_alert, resolve_alert
 from watchpost.alerts.models import Alert, AlertTimer, AlertType, Resolution
 from watchpost.core.clock import get_current_time
+from watchpost.core.events import emit_after_commit
 from watchpost.core.rows import add_row, find_row, get_row, list_rows, lock_row
 from watchpost.scheduling.models import MAX_SHIFT_DURATION
 from watchpost.sites.models import Route, Site
@@ -31,6 +32,7 @@ def start_welfare_timer(entry: TimeEntry, start_at: datetime) -> None:
             type=AlertType.WELFARE_CHECK, site_id=entry.site_id, time_entry_id=entry.id
         )
         _start_timer(timers[0] if timers else new_timer, interval_min, start_at)
+        emit_after_commit("timer:changed", {}, [entry.guard_id])
 
 
 def start_tour_timer(route_id: UUID, start_at: datetime) -> None:
@@ -74,6 +76,11 @@ def _start_timer(timer: AlertTimer, interval_min: int, start_at: datetime) -> No
     timer.interval_min, timer.started_at = interval_min, start_at
     timer.check_at = max(timer.deadline_at, get_current_time() + _BACKLOG_DELAY)
     add_row(timer)
+    if timer.route_id:
+        guard_ids = select(TimeEntry.guard_id).where(
+            TimeEntry.site_id == timer.site_id, TimeEntry.check_out_at.is_(None)
+        )
+        emit_after_commit("timer:changed", {}, list_rows(guard_ids))
 
 
 def _is_running(timer: AlertTimer, interval_min: int, instant: datetime) -> bool:

@@ -136,7 +136,7 @@ def _list_scans() -> list[LiveScan]:
     statement = (
         select(
             *(Scan.id, Scan.tour_run_id, Scan.checkpoint_id),
-            *(Scan.method, Scan.scanned_at, Scan.flags),
+            *(Scan.method, Scan.scanned_at, Scan.flags, Checkpoint.lat, Checkpoint.lng),
             Checkpoint.name.label("checkpoint_name"),
             User.full_name.label("guard_name"),
             Site.name.label("site_name"),

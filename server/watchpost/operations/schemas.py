@@ -58,6 +58,8 @@ class LiveScan(OutputSchema):
     method: ScanMethod
     scanned_at: datetime
     flags: list[str]
+    lat: float = Field(description="Of the checkpoint")
+    lng: float
 
 
 class UnattendedShift(OutputSchema):
