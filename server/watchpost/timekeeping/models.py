@@ -52,6 +52,9 @@ class TimeEntry(CompanyRow, Base):
     flags: Mapped[list[str]] = mapped_column(default=list)
     needs_review: Mapped[bool] = mapped_column(default=False)
     """Set with each new flag, and cleared by an admin's review."""
+    reminded_at: Mapped[datetime | None]
+    """When the guard was reminded to check out."""
+    overdue_flagged_at: Mapped[datetime | None]
     edited_by: Mapped[UUID | None] = reference("users")
     edit_reason: Mapped[str | None]
 

@@ -15,6 +15,13 @@ class TourStatus(StrEnum):
     INCOMPLETE = "incomplete"
 
 
+class ScanFlag(StrEnum):
+    FAR = "far"
+    NO_GPS_FIX = "no_gps_fix"
+    MOCK_LOCATION = "mock_location"
+    CLOCK_SKEW = "clock_skew"
+
+
 class TourRun(CompanyRow, Base):
     __tablename__ = "tour_runs"
     __table_args__ = (
@@ -23,6 +30,7 @@ class TourRun(CompanyRow, Base):
         Index(None, "site_id", "started_at"),
         Index(None, "route_id", "started_at"),
         Index(None, "guard_id", "status"),
+        Index(None, "guard_id", "started_at"),
     )
 
     shift_id: Mapped[UUID] = reference("shifts", index=True)
@@ -36,6 +44,8 @@ class TourRun(CompanyRow, Base):
     next_index: Mapped[int] = mapped_column(default=0)
     checkpoint_count: Mapped[int]
     scan_count: Mapped[int] = mapped_column(default=0)
+    last_scanned_at: Mapped[datetime | None]
+    last_scanned_checkpoint_id: Mapped[UUID | None] = reference("checkpoints")
     deadline_at: Mapped[datetime | None]
     """When the checkpoint at `next_index` is overdue, in the server's time."""
     deadline_check_at: Mapped[datetime | None] = mapped_column(index=True)
