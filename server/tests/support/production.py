@@ -56,8 +56,9 @@ GUNICORN_ARGUMENTS = ["gunicorn", "--config", SERVER_DIRECTORY / "gunicorn.conf.
 
 
 class ProductionServer:
-    def __init__(self, environment, log_path):
+    def __init__(self, environment, log_path, wsgi_app="watchpost.wsgi:app"):
         self._environment = environment
+        self._wsgi_app = wsgi_app
         self._address = f"{LOOPBACK}:{find_free_port()}"
         self.url = f"http://{self._address}"
         self.log_path = log_path
@@ -65,7 +66,14 @@ class ProductionServer:
     def start(self):
         with self.log_path.open("a") as log_file:
             self._process = subprocess.Popen(
-                [sys.executable, "-m", *GUNICORN_ARGUMENTS, "--bind", self._address],
+                [
+                    sys.executable,
+                    "-m",
+                    *GUNICORN_ARGUMENTS,
+                    "--bind",
+                    self._address,
+                    self._wsgi_app,
+                ],
                 env=self._environment,
                 cwd=self.log_path.parent,
                 stderr=log_file,
