@@ -11,6 +11,7 @@ from watchpost.core.clock import get_current_time
 from watchpost.core.database import get_session
 from watchpost.core.local_time import get_day_start, get_local_date
 from watchpost.core.rows import get_row, get_rows_by_id, list_rows
+from watchpost.instructions.queries import list_site_briefings
 from watchpost.offline.schemas import (
     OfflineCheckpoint,
     OfflineRoute,
@@ -59,6 +60,7 @@ def build_snapshot(guard_id: UUID) -> OfflineSnapshot:
         time_entries=serialize_time_entries(entries),
         tour_run=serialize_tour_detail(tour) if tour else None,
         reliefs=_list_reliefs(guard_id, shifts),
+        site_briefings=list_site_briefings(guard_id, site_ids),
         alerts=get_guard_alert_state(guard_id),
     )
 
@@ -107,6 +109,8 @@ def _list_checkpoints(site_ids: Collection[UUID]) -> list[OfflineCheckpoint]:
             id=checkpoint.id,
             site_id=checkpoint.site_id,
             name=checkpoint.name,
+            lat=checkpoint.lat,
+            lng=checkpoint.lng,
             instruction=checkpoint.instruction,
             nfc_digest=_compute_digest(checkpoint.nfc_uid) if checkpoint.nfc_uid else None,
             qr_digest=_compute_digest(checkpoint.qr_code),

@@ -5,6 +5,7 @@ from pydantic import Field
 
 from watchpost.alerts.schemas import GuardAlertState
 from watchpost.core.schemas import OutputSchema
+from watchpost.instructions.schemas import SiteBriefing
 from watchpost.scheduling.schemas import GuardShiftOut
 from watchpost.sites.schemas import SiteSummary
 from watchpost.timekeeping.schemas import TimeEntryOut
@@ -31,6 +32,8 @@ class OfflineCheckpoint(OutputSchema):
     id: UUID
     site_id: UUID
     name: str
+    lat: float
+    lng: float
     instruction: str | None
     nfc_digest: str | None = Field(description="SHA-256 of the normalized UID, in hexadecimal")
     qr_digest: str = Field(description="SHA-256 of the QR code's value, in hexadecimal")
@@ -52,4 +55,5 @@ class OfflineSnapshot(OutputSchema):
     time_entries: list[TimeEntryOut] = Field(description="Those of `shifts`, and the open one")
     tour_run: TourRunDetail | None = Field(description="The active tour, or else the last one")
     reliefs: list[Relief]
+    site_briefings: list[SiteBriefing]
     alerts: GuardAlertState
