@@ -51,6 +51,41 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "client_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("stored_name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("extension", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id", "company_id"],
+            ["clients.id", "clients.company_id"],
+            name=op.f("fk_client_documents_client_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_client_documents_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_client_documents")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_client_documents_id_company_id")),
+    )
+    with op.batch_alter_table("client_documents", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_client_documents_client_id_uploaded_at_id"),
+            ["client_id", "uploaded_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_client_documents_company_id_uploaded_at_id"),
+            ["company_id", "uploaded_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -163,6 +198,53 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_checkpoints_site_id"), ["site_id"], unique=False)
 
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_conversations_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["first_user_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_conversations_first_user_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_conversations_second_user_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_conversations_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "first_user_id",
+            "second_user_id",
+            name=op.f("uq_conversations_first_user_id_second_user_id"),
+        ),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_conversations_id_company_id")),
+        sa.UniqueConstraint("site_id", name=op.f("uq_conversations_site_id")),
+    )
+    with op.batch_alter_table("conversations", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_conversations_company_id_active_at_id"),
+            ["company_id", "active_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_conversations_second_user_id"), ["second_user_id"], unique=False
+        )
+
+    op.create_table(
         "deletion_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -204,6 +286,59 @@ def upgrade() -> None:
     with op.batch_alter_table("devices", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_devices_push_token"), ["push_token"], unique=False)
         batch_op.create_index(batch_op.f("ix_devices_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "guard_schedule_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_guard_schedule_versions_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_guard_schedule_versions_guard_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guard_schedule_versions")),
+        sa.UniqueConstraint("guard_id", name=op.f("uq_guard_schedule_versions_guard_id")),
+        sa.UniqueConstraint(
+            "id", "company_id", name=op.f("uq_guard_schedule_versions_id_company_id")
+        ),
+    )
+    op.create_table(
+        "handover_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_handover_notes_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_handover_notes_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_handover_notes_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_handover_notes")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_handover_notes_id_company_id")),
+    )
+    with op.batch_alter_table("handover_notes", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_handover_notes_site_id_occurred_at_id"),
+            ["site_id", "occurred_at", "id"],
+            unique=False,
+        )
 
     op.create_table(
         "leave_requests",
@@ -252,6 +387,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "company_id", name=op.f("uq_leave_requests_id_company_id")),
     )
     with op.batch_alter_table("leave_requests", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_leave_requests_company_id_created_at_id"),
+            ["company_id", "created_at", "id"],
+            unique=False,
+        )
         batch_op.create_index(
             batch_op.f("ix_leave_requests_company_id_status_to_date"),
             ["company_id", "status", "to_date"],
@@ -446,6 +586,35 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_routes_site_id"), ["site_id"], unique=False)
 
     op.create_table(
+        "site_instructions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("emergency_contacts", sa.JSON(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_site_instructions_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_site_instructions_created_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_site_instructions_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_site_instructions")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_site_instructions_id_company_id")),
+        sa.UniqueConstraint(
+            "site_id", "version", name=op.f("uq_site_instructions_site_id_version")
+        ),
+    )
+    op.create_table(
         "site_supervisors",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -526,6 +695,97 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "conversation_states",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("is_blocking", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_conversation_states_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id", "company_id"],
+            ["conversations.id", "conversations.company_id"],
+            name=op.f("fk_conversation_states_conversation_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_conversation_states_user_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversation_states")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "user_id",
+            name=op.f("uq_conversation_states_conversation_id_user_id"),
+        ),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_conversation_states_id_company_id")),
+    )
+    op.create_table(
+        "instruction_acknowledgements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("instruction_id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_instruction_acknowledgements_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_instruction_acknowledgements_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["instruction_id", "company_id"],
+            ["site_instructions.id", "site_instructions.company_id"],
+            name=op.f("fk_instruction_acknowledgements_instruction_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_instruction_acknowledgements")),
+        sa.UniqueConstraint(
+            "id", "company_id", name=op.f("uq_instruction_acknowledgements_id_company_id")
+        ),
+        sa.UniqueConstraint(
+            "instruction_id",
+            "guard_id",
+            name=op.f("uq_instruction_acknowledgements_instruction_id_guard_id"),
+        ),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("ciphertext", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id", "company_id"],
+            ["conversations.id", "conversations.company_id"],
+            name=op.f("fk_messages_conversation_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_messages_sender_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_messages_id_company_id")),
+    )
+    op.create_table(
         "retired_tags",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -602,6 +862,9 @@ def upgrade() -> None:
         ),
         sa.Column("notes", sa.Text(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("previous_values", sa.JSON(), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_shifts_company_id")
         ),
@@ -632,9 +895,228 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_shifts_guard_id_start_at"), ["guard_id", "start_at"], unique=False
         )
+        batch_op.create_index(batch_op.f("ix_shifts_series_id"), ["series_id"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_shifts_site_id_start_at"), ["site_id", "start_at"], unique=False
         )
+
+    op.create_table(
+        "incidents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "theft",
+                "damage",
+                "intrusion",
+                "fire",
+                "medical",
+                "other",
+                name="incidentcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("severity", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "in_review", "closed", name="incidentstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("admin_note", sa.Text(), nullable=True),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("released_by", sa.Uuid(), nullable=True),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_incidents_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_incidents_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["released_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_incidents_released_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "company_id"],
+            ["shifts.id", "shifts.company_id"],
+            name=op.f("fk_incidents_shift_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_incidents_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_incidents")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_incidents_company_id_number")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_incidents_id_company_id")),
+    )
+    with op.batch_alter_table("incidents", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_incidents_changed_at"), ["changed_at"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_incidents_company_id_occurred_at_number"),
+            ["company_id", "occurred_at", "number"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_incidents_company_id_status_occurred_at"),
+            ["company_id", "status", "occurred_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_incidents_guard_id_occurred_at"),
+            ["guard_id", "occurred_at"],
+            unique=False,
+        )
+        batch_op.create_index(batch_op.f("ix_incidents_shift_id"), ["shift_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_incidents_site_id_occurred_at"), ["site_id", "occurred_at"], unique=False
+        )
+
+    op.create_table(
+        "message_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "inappropriate",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "dismissed",
+                "removed",
+                name="messagereportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_message_reports_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_message_reports_decided_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id", "company_id"],
+            ["messages.id", "messages.company_id"],
+            name=op.f("fk_message_reports_message_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_message_reports_reporter_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_reports")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_message_reports_id_company_id")),
+        sa.UniqueConstraint(
+            "message_id", "reporter_id", name=op.f("uq_message_reports_message_id_reporter_id")
+        ),
+    )
+    with op.batch_alter_table("message_reports", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_message_reports_company_id_created_at_id"),
+            ["company_id", "created_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "shift_revisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("changed_by", sa.Uuid(), nullable=False),
+        sa.Column("changed_fields", sa.JSON(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=True),
+        sa.Column("guard_id", sa.Uuid(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "published",
+                "in_progress",
+                "completed",
+                "cancelled",
+                name="shiftstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["changed_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_shift_revisions_changed_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_shift_revisions_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_shift_revisions_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id", "company_id"],
+            ["routes.id", "routes.company_id"],
+            name=op.f("fk_shift_revisions_route_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "company_id"],
+            ["shifts.id", "shifts.company_id"],
+            name=op.f("fk_shift_revisions_shift_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_shift_revisions_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_revisions")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_shift_revisions_id_company_id")),
+    )
+    with op.batch_alter_table("shift_revisions", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_shift_revisions_shift_id"), ["shift_id"], unique=False)
 
     op.create_table(
         "time_entries",
@@ -657,6 +1139,8 @@ def upgrade() -> None:
         sa.Column("check_out_lng", sa.Double(), nullable=True),
         sa.Column("flags", sa.JSON(), nullable=False),
         sa.Column("needs_review", sa.Boolean(), nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("overdue_flagged_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("edited_by", sa.Uuid(), nullable=True),
         sa.Column("edit_reason", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -737,6 +1221,8 @@ def upgrade() -> None:
         sa.Column("next_index", sa.Integer(), nullable=False),
         sa.Column("checkpoint_count", sa.Integer(), nullable=False),
         sa.Column("scan_count", sa.Integer(), nullable=False),
+        sa.Column("last_scanned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_scanned_checkpoint_id", sa.Uuid(), nullable=True),
         sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deadline_check_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -746,6 +1232,11 @@ def upgrade() -> None:
             ["guard_id", "company_id"],
             ["users.id", "users.company_id"],
             name=op.f("fk_tour_runs_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["last_scanned_checkpoint_id", "company_id"],
+            ["checkpoints.id", "checkpoints.company_id"],
+            name=op.f("fk_tour_runs_last_scanned_checkpoint_id_company_id"),
         ),
         sa.ForeignKeyConstraint(
             ["route_id", "company_id"],
@@ -783,6 +1274,9 @@ def upgrade() -> None:
             batch_op.f("ix_tour_runs_deadline_check_at"), ["deadline_check_at"], unique=False
         )
         batch_op.create_index(
+            batch_op.f("ix_tour_runs_guard_id_started_at"), ["guard_id", "started_at"], unique=False
+        )
+        batch_op.create_index(
             batch_op.f("ix_tour_runs_guard_id_status"), ["guard_id", "status"], unique=False
         )
         batch_op.create_index(
@@ -791,6 +1285,41 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_tour_runs_shift_id"), ["shift_id"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_tour_runs_site_id_started_at"), ["site_id", "started_at"], unique=False
+        )
+
+    op.create_table(
+        "warning_overrides",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("overridden_by", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_warning_overrides_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_warning_overrides_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["overridden_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_warning_overrides_overridden_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "company_id"],
+            ["shifts.id", "shifts.company_id"],
+            name=op.f("fk_warning_overrides_shift_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_warning_overrides")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_warning_overrides_id_company_id")),
+    )
+    with op.batch_alter_table("warning_overrides", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_warning_overrides_shift_id"), ["shift_id"], unique=False
         )
 
     op.create_table(
@@ -969,6 +1498,29 @@ def upgrade() -> None:
             batch_op.f("ix_correction_requests_time_entry_id"), ["time_entry_id"], unique=False
         )
 
+    op.create_table(
+        "incident_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("incident_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_index", sa.Integer(), nullable=False),
+        sa.Column("stored_name", sa.Text(), nullable=False),
+        sa.Column("thumbnail_stored_name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_incident_photos_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["incident_id", "company_id"],
+            ["incidents.id", "incidents.company_id"],
+            name=op.f("fk_incident_photos_incident_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_incident_photos")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_incident_photos_id_company_id")),
+        sa.UniqueConstraint(
+            "incident_id", "photo_index", name=op.f("uq_incident_photos_incident_id_photo_index")
+        ),
+    )
     op.create_table(
         "scans",
         sa.Column("id", sa.Uuid(), nullable=False),
