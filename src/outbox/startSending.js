@@ -42,7 +42,7 @@ function startLane(lane, context) {
 export function startSending(context) {
   const lanes = LANES.map((lane) => startLane(lane, context));
   return {
-    retryNow: () => lanes.forEach((lane) => lane.trigger()),
+    retryNow: () => Promise.all(lanes.map((lane) => lane.trigger())),
     stop: () => lanes.forEach((lane) => lane.stop()),
   };
 }
