@@ -24,8 +24,11 @@ function refetchSubscribedQueries(store) {
   }
 }
 
-/** Keeps the cache current: by events while the socket is up, and by polling while it is down. */
-export function startLiveUpdates({ store, socket }) {
+/**
+ * Keeps the cache current: by events while the socket is up, and by polling while it is down or
+ * requests are failing.
+ */
+export function startLiveUpdates({ store, socket, getIsServerReachable }) {
   const staleTags = new Set();
   let invalidationTimer = null;
   let refetchTimer;
@@ -52,7 +55,7 @@ export function startLiveUpdates({ store, socket }) {
   }
 
   const pollingTimer = setInterval(() => {
-    if (!socket.connected) refetchSubscribedQueries(store);
+    if (!socket.connected || !getIsServerReachable()) refetchSubscribedQueries(store);
   }, POLLING_INTERVAL_MS);
 
   socket.on('connect', scheduleRefetch);

@@ -5,5 +5,7 @@ export function useConnection() {
   const { hasNetwork, isServerReachable, isSocketConnected } = useSelector(
     (state) => state.connection,
   );
-  return { hasNetwork, isOnline: hasNetwork && isServerReachable, isLive: isSocketConnected };
+  // The system can report no network although a connection works.
+  const isOnline = isServerReachable && (hasNetwork || isSocketConnected);
+  return { hasNetwork, isOnline, isLive: isSocketConnected };
 }

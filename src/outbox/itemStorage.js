@@ -1,6 +1,6 @@
 /**
  * Raise this when the stored shape changes, convert the earlier shapes in `parseItem`, and add a
- * directory of stored files under `__tests__/fixtures/`.
+ * fixture of the new version to `__tests__/fixtures/`.
  */
 const FORMAT_VERSION = 1;
 

@@ -20,7 +20,8 @@ export function startUserSession(runtime, userId) {
   const { services, store } = runtime;
   const connection = openSocket(runtime);
   const { socket } = connection;
-  const liveUpdates = startLiveUpdates({ store, socket });
+  const getIsServerReachable = () => store.getState().connection.isServerReachable;
+  const liveUpdates = startLiveUpdates({ store, socket, getIsServerReachable });
   const outbox = createOutbox(services, userId);
   const onConfirm = () => liveUpdates.invalidateTags(OUTBOX_TAGS);
   const sending = startSending({ runtime, outbox, socket, onConfirm });

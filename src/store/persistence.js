@@ -2,7 +2,7 @@ import { createMigrate, createTransform, persistReducer } from 'redux-persist';
 
 /**
  * Raise this when the shape of stored state changes. Add a migration for each affected key, and
- * a directory of stored files under `__tests__/fixtures/`.
+ * a fixture of the new version to `__tests__/fixtures/`.
  */
 const STORE_VERSION = 1;
 

@@ -24,14 +24,14 @@ function useIsDelayed(hasPendingItems) {
   return isDelayed;
 }
 
-function useBannerContent() {
+function useBannerContent(isOnItemList) {
   const { t } = useTranslation();
   const { hasNetwork, isOnline } = useConnection();
   const { pendingCount, rejectedCount } = useOutbox();
   const isDelayed = useIsDelayed(pendingCount > 0);
   const pendingText = pendingCount > 0 && t('outbox.banner.pending', { count: pendingCount });
   const rejectedText = rejectedCount > 0 && t('outbox.banner.rejected', { count: rejectedCount });
-  const hasItems = pendingCount + rejectedCount > 0;
+  const isPressable = pendingCount + rejectedCount > 0 && !isOnItemList;
 
   if (!isOnline) {
     const cause = hasNetwork ? t('outbox.banner.unreachable') : t('outbox.banner.offline');
@@ -41,12 +41,13 @@ function useBannerContent() {
       icon: 'cloud-offline-outline',
       message,
       detail: rejectedText,
-      hasItems,
+      isPressable,
     };
   }
-  if (rejectedText) return { tone: 'danger', message: rejectedText, hasItems };
+  if (isOnItemList) return null;
+  if (rejectedText) return { tone: 'danger', message: rejectedText, isPressable };
   if (isDelayed && pendingText)
-    return { icon: 'cloud-upload-outline', message: pendingText, hasItems };
+    return { icon: 'cloud-upload-outline', message: pendingText, isPressable };
   return null;
 }
 
@@ -55,11 +56,10 @@ export function ConnectionBanner() {
   const navigation = useNavigation();
   const route = useRoute();
   const styles = useStyles(createStyles);
-  const content = useBannerContent();
+  const content = useBannerContent(route.name === 'PendingItems');
   if (!content) return null;
 
-  const { hasItems, ...bannerProps } = content;
-  const isPressable = hasItems && route.name !== 'PendingItems';
+  const { isPressable, ...bannerProps } = content;
   return (
     <Banner
       {...bannerProps}
