@@ -1,0 +1,55 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { renderApp } from '../support/renderApp';
+import { createCompany } from '../support/server';
+import { waitUntil } from '../support/waitUntil';
+
+const PLANNER_TABS = ['Live ops', 'Schedule', 'Incidents', 'Chat', 'More'];
+
+let company;
+
+beforeEach(async () => {
+  company = await createCompany();
+});
+
+const getTabLabels = () => screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+
+it.each([
+  ['admin', PLANNER_TABS],
+  ['supervisor', PLANNER_TABS],
+  ['guard', ['Shifts', 'Incidents', 'Leave', 'Chat', 'More']],
+  ['client', ['Coverage', 'Reports', 'Documents', 'Settings']],
+])('gives a %s their tabs', async (role, expectedLabels) => {
+  const fields = role === 'client' ? { client_id: (await company.addClient()).id } : {};
+
+  await renderApp({ account: await company.addUser(role, fields) });
+
+  expect(getTabLabels()).toEqual(expectedLabels);
+});
+
+it('changes the tabs when the role changes', async () => {
+  const guard = await company.addUser('guard');
+  await renderApp({ account: guard });
+
+  await company.admin.api.patch(`/users/${guard.id}`, { role: 'supervisor' });
+
+  expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeOnTheScreen();
+});
+
+it('opens the invitation link that launched the app', async () => {
+  const initialUrl = 'watchpost://invite?code=abc';
+
+  await renderApp({ prepare: ({ simulator }) => simulator.setState({ initialUrl }) });
+
+  await waitUntil(() => navigationRef.getCurrentRoute().name === 'AcceptInvite');
+  expect(navigationRef.getCurrentRoute().params).toEqual({ code: 'abc' });
+});
+
+it('explains a sign-in link to a user who is signed in', async () => {
+  const { simulator } = await renderApp({ account: company.admin });
+
+  act(() => simulator.openUrl('watchpost://sign-in?code=abc'));
+
+  expect(await screen.findByText(/^You are already signed in/)).toBeOnTheScreen();
+});
