@@ -1,11 +1,13 @@
 const toConversation = (subject) => ['Conversation', { conversationId: subject.conversation_id }];
 const toIncident = (subject) => ['IncidentDetail', { incidentId: subject.incident_id }];
+const toHandoverNotes = (subject) => ['HandoverNotes', { siteId: subject.site_id }];
 const toTimeEntry = (subject) => ['TimeEntryDetail', { timeEntryId: subject.time_entry_id }];
 
 // In each table, the first key that is a subject id, the type or the category wins.
 const GUARD_ROUTES = {
   conversation_id: toConversation,
   incident_id: toIncident,
+  handover_note_id: toHandoverNotes,
   leave_request_id: () => ['Leave'],
   time_entry_id: toTimeEntry,
   time_records: () => ['MyTimesheet'],
@@ -23,10 +25,11 @@ const PLANNER_ROUTES = {
   conversation_id: toConversation,
   alert_id: (subject) => ['AlertDetail', { alertId: subject.alert_id }],
   incident_id: toIncident,
+  handover_note_id: toHandoverNotes,
   leave_request_id: () => ['LeaveApprovals'],
   time_entry_id: toTimeEntry,
   time_records: () => ['ReviewQueue'],
-  deletion_request_id: () => ['DeletionRequests'],
+  deletion_requested: () => ['DeletionRequests'],
   shift_request_id: () => ['ShiftRequests'],
   shift_id: (subject) => ['ShiftForm', { shiftId: subject.shift_id }],
   report_id: () => ['Reports'],

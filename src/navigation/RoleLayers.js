@@ -1,4 +1,5 @@
 import { useSystemNotifications } from '../screens/notifications/useSystemNotifications';
+
 import { useLanguageSync } from './useLanguageSync';
 
 /** What runs behind, or is drawn above, every signed-in screen. */

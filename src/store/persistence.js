@@ -33,7 +33,8 @@ export const QUERY_CACHE_OPTIONS = {
 
 export const CHAT_OPTIONS = {
   transforms: [
-    createTransform((messages) => messages.slice(-MAX_STORED_MESSAGE_COUNT), null, {
+    // redux-persist passes undefined for a conversation that has been removed.
+    createTransform((messages) => messages?.slice(-MAX_STORED_MESSAGE_COUNT), null, {
       blacklist: ['_persist'],
     }),
   ],

@@ -10,6 +10,7 @@ import {
   VirtualList,
 } from '../../components';
 import { matchesSearch } from '../../lib/text';
+
 import { ConversationRow } from './ConversationRow';
 import { PeopleSheet } from './PeopleSheet';
 import { useConversations } from './useConversations';

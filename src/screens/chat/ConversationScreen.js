@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, QueryState, Screen, Stack, Text } from '../../components';
+
 import { Composer } from './Composer';
 import { MessageActionSheet } from './MessageActionSheet';
 import { MessageList } from './MessageList';

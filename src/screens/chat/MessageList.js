@@ -4,6 +4,7 @@ import { ActivityIndicator, FlatList } from 'react-native';
 
 import { EmptyState } from '../../components';
 import { useTheme } from '../../theme';
+
 import { MessageBubble } from './MessageBubble';
 
 // A reader who has scrolled up keeps their position. One near the end follows new messages.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryState, Screen, SegmentedControl, VirtualList } from '../../components';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+
 import { MessageReportCard } from './MessageReportCard';
 
 export function MessageReportsScreen() {

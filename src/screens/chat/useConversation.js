@@ -6,6 +6,7 @@ import {
   useGetConversationQuery,
   useOpenConversationMutation,
 } from '../../api/generated/endpoints';
+
 import { useConversations } from './useConversations';
 
 /** Resolves the route's `userId` to a `conversationId`, which it puts into the route's params. */

@@ -12,6 +12,7 @@ import {
   VirtualList,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+
 import { APPEARANCE_BY_CATEGORY } from './categories';
 import { PermissionBanner } from './PermissionBanner';
 import { useInbox } from './useInbox';

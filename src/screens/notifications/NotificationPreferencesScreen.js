@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListItem, Pill, Screen, Section, SwitchItem } from '../../components';
+
 import { APPEARANCE_BY_CATEGORY } from './categories';
 import { PermissionBanner } from './PermissionBanner';
 import { useNotificationPreferences } from './useNotificationPreferences';

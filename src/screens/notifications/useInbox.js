@@ -6,6 +6,7 @@ import {
 } from '../../api/generated/endpoints';
 import { useRunAction } from '../../components';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+
 import { useOpenNotification } from './useOpenNotification';
 
 export function useInbox() {

@@ -1,6 +1,7 @@
 import { useUpdateMeMutation } from '../../api/generated/endpoints';
 import { useRunAction } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+
 import { MUTABLE_CATEGORIES_BY_ROLE } from './categories';
 
 export function useNotificationPreferences() {

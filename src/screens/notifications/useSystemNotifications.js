@@ -6,6 +6,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useSocketEmit, useSocketEvent } from '../../hooks/useSocket';
 import { createRetryWorker } from '../../lib/retryWorker';
 import { navigationRef } from '../../navigation/navigationRef';
+
 import { useOpenNotification } from './useOpenNotification';
 
 function isConversationOnScreen(conversationId) {
