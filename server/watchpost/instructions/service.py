@@ -36,7 +36,7 @@ def publish_instruction(actor_id: UUID, site_id: UUID, body: InstructionUpdate) 
         raise RuleError(
             "stale_instruction",
             _(
-                "Someone else has changed these instructions. Read their version before you publish."
+                "Someone else has changed these instructions. Read their version first."
             ),
             f"expected_version={body.expected_version}, but the current one is {current_version}",
         )

@@ -1,1 +1,5 @@
-export const documentsScreens = {};
+import { DocumentsScreen } from './DocumentsScreen';
+
+export const documentsScreens = {
+  Documents: { component: DocumentsScreen, roles: ['admin', 'supervisor', 'client'] },
+};

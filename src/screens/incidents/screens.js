@@ -1,1 +1,11 @@
-export const incidentsScreens = {};
+import { IncidentDetailScreen } from './detail/IncidentDetailScreen';
+import { IncidentFormScreen } from './form/IncidentFormScreen';
+import { IncidentsScreen } from './list/IncidentsScreen';
+
+const STAFF_ROLES = ['admin', 'supervisor', 'guard'];
+
+export const incidentsScreens = {
+  Incidents: { component: IncidentsScreen, roles: STAFF_ROLES },
+  IncidentForm: { component: IncidentFormScreen, roles: ['guard'], presentation: 'modal' },
+  IncidentDetail: { component: IncidentDetailScreen, roles: [...STAFF_ROLES, 'client'] },
+};
