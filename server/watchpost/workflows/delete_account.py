@@ -14,6 +14,7 @@ from watchpost.core.dependencies import get_dependencies
 from watchpost.core.errors import RuleError
 from watchpost.core.rows import find_row, get_row
 from watchpost.notifications import deletion as notifications_deletion
+from watchpost.operations import service as operations_service
 from watchpost.privacy import service as privacy_service
 from watchpost.privacy.models import DeletionRequest
 from watchpost.privacy.queries import find_deletion_request
@@ -56,6 +57,7 @@ def delete_user(actor: Actor, user_id: UUID) -> None:
     former_name = user.full_name
     change_user(actor, user_id, UserUpdate(active=False))
     accounts_deletion.anonymize_user(user)
+    operations_service.delete_position(user_id)
     notifications_deletion.delete_user_notifications(user_id)
     notifications_deletion.replace_name(former_name, user.full_name)
     privacy_service.delete_deletion_request(user_id)
