@@ -1,3 +1,5 @@
+import time
+
 import pytest
 
 from tests.support.http import ApiClient, get_body, get_error
@@ -63,3 +65,11 @@ def test_role_is_read_from_database(admin, supervisor):
     admin.update_row(f"/users/{supervisor.id}", role="guard")
 
     assert supervisor.get("/users").status_code == 403
+
+
+def test_access_token_expires_after_fifteen_minutes(guard, monkeypatch):
+    guard.get_row("/me")
+    expiry_time = time.time() + 15 * 60
+    monkeypatch.setattr(time, "time", lambda: expiry_time)
+
+    assert get_error(guard.get("/me")) == (401, "invalid_token")

@@ -1,6 +1,5 @@
 """Authenticates sockets, and dispatches the events that the domains declare."""
 
-import time
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
@@ -69,8 +68,7 @@ def disconnect_unauthorized_sockets() -> None:
     with cross_company_transaction():
         authorized_ids = set(list_device_ids_with_access(device_ids))
     for socket_id, socket in open_sockets.items():
-        is_expired = socket.claims.expires_at_seconds <= time.time()
-        if is_expired or socket.claims.device_id not in authorized_ids:
+        if socket.claims.is_expired or socket.claims.device_id not in authorized_ids:
             get_socket_server().disconnect(socket_id, ignore_queue=True)
 
 

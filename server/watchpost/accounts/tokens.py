@@ -1,4 +1,6 @@
+import time
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -9,6 +11,7 @@ from jwt import PyJWTError
 
 from watchpost.accounts.models import Device, User
 from watchpost.accounts.schemas import TokenPair
+from watchpost.core.dependencies import get_config
 from watchpost.core.errors import AuthenticationError
 
 TokenType = Literal["access", "refresh"]
@@ -26,6 +29,10 @@ class TokenClaims:
     device_id: UUID
     expires_at_seconds: float
 
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at_seconds <= time.time()
+
 
 def create_token_pair(user: User, device: Device) -> TokenPair:
     claims = {"role": user.role, "company_id": str(user.company_id), "device_id": str(device.id)}
@@ -37,6 +44,15 @@ def create_token_pair(user: User, device: Device) -> TokenPair:
 
 
 def verify_token(token: str, expected_type: TokenType) -> TokenClaims:
+    claims = _decode_claims(token, expected_type, get_config().secret_key)
+    if claims.is_expired:
+        raise InvalidTokenError(f"The token expired at exp={claims.expires_at_seconds}")
+    return claims
+
+
+# A phone sends one token many times, and checking its signature costs as much as a query.
+@lru_cache(maxsize=10_000)
+def _decode_claims(token: str, expected_type: TokenType, _secret_key: str) -> TokenClaims:
     try:
         claims = decode_token(token)
     except (JWTExtendedException, PyJWTError, UnicodeError) as error:

@@ -24,6 +24,7 @@ class Transaction:
     session: Session
     company_id: UUID | None
     """None in a transaction that spans all companies."""
+    rows: list[object] = field(default_factory=list)
     after_commit_callbacks: list[Callable[[], object]] = field(default_factory=list)
 
 
@@ -47,6 +48,13 @@ def init_database(app: Flask, database_url: str) -> None:
         app.extensions["sqlite_write_lock"] = threading.Lock()
         with app.app_context():
             event.listen(db.engine, "connect", _configure_sqlite_connection)
+
+
+@event.listens_for(db.session, "loaded_as_persistent")
+@event.listens_for(db.session, "pending_to_persistent")
+def _retain_row(_session: Session, row: object) -> None:
+    # The identity map is weak. With this reference, `get_row` reads a row once per transaction.
+    get_transaction().rows.append(row)
 
 
 def _configure_sqlite_connection(connection: sqlite3.Connection, _record: object) -> None:
@@ -84,7 +92,7 @@ def _run_transaction(company_id: UUID | None, *, is_write: bool) -> Iterator[Non
         cleanup.callback(transaction.session.close)
         if sqlite_write_lock:
             begin_statement = "BEGIN IMMEDIATE" if is_write else "BEGIN"
-            transaction.session.connection().exec_driver_sql(begin_statement)
+            transaction.session.connection().connection.execute(begin_statement)
         yield
         if is_write:
             transaction.session.commit()

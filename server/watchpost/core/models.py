@@ -2,9 +2,9 @@
 
 from datetime import UTC, datetime
 from enum import StrEnum
-from functools import lru_cache
 from typing import Any
 from uuid import UUID, uuid4
+from weakref import WeakKeyDictionary
 
 from sqlalchemy import (
     JSON,
@@ -12,14 +12,18 @@ from sqlalchemy import (
     Dialect,
     Double,
     Enum,
+    Executable,
     ForeignKey,
     ForeignKeyConstraint,
     MetaData,
     Text,
     TypeDecorator,
     UniqueConstraint,
+    Uuid,
+    bindparam,
     event,
 )
+from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.orm import (
     DeclarativeBase,
     Mapped,
@@ -30,7 +34,8 @@ from sqlalchemy.orm import (
     registry,
     with_loader_criteria,
 )
-from sqlalchemy.orm.util import LoaderCriteriaOption
+from sqlalchemy.sql.compiler import SQLCompiler
+from sqlalchemy.sql.functions import FunctionElement
 
 from watchpost.core.clock import get_current_time
 from watchpost.core.database import db, get_company_id, get_transaction
@@ -128,18 +133,37 @@ def _add_company_constraints(mapper: Mapper[Any], model: Any) -> None:
             )
 
 
+class _Likely(FunctionElement[bool]):
+    """Marks a condition that holds for most rows.
+
+    SQLite otherwise rates an index on `company_id` as highly as one on a guard or a site.
+    """
+
+    inherit_cache = True
+
+
+@compiles(_Likely)
+def _compile_likely(element: _Likely, compiler: SQLCompiler, **options: Any) -> str:
+    condition = compiler.process(element.clauses, **options)
+    return f"likely({condition})" if compiler.dialect.name == "sqlite" else condition
+
+
+_COMPANY_ID = bindparam("scope_company_id", type_=Uuid, callable_=get_company_id)
+_COMPANY_CRITERIA = with_loader_criteria(
+    CompanyRow,
+    lambda model: _Likely(model.company_id == _COMPANY_ID),
+    include_aliases=True,
+    propagate_to_loaders=False,
+    track_closure_variables=False,
+)
+# SQLAlchemy memoizes a cache key per statement object, so a module-level statement is scoped once.
+_scoped_statements: WeakKeyDictionary[Executable, Executable] = WeakKeyDictionary()
+
+
 @event.listens_for(db.session, "do_orm_execute")
 def _scope_statement_to_company(state: ORMExecuteState) -> None:
-    company_id = get_transaction().company_id
-    if company_id is not None and not state.is_insert:
-        state.statement = state.statement.options(_get_company_criteria(company_id))
-
-
-@lru_cache(maxsize=1024)
-def _get_company_criteria(company_id: UUID) -> LoaderCriteriaOption:
-    return with_loader_criteria(
-        CompanyRow,
-        lambda model: model.company_id == company_id,
-        include_aliases=True,
-        propagate_to_loaders=False,
-    )
+    if get_transaction().company_id is None or state.is_insert:
+        return
+    if state.statement not in _scoped_statements:
+        _scoped_statements[state.statement] = state.statement.options(_COMPANY_CRITERIA)
+    state.statement = _scoped_statements[state.statement]

@@ -76,8 +76,9 @@ def _apply_item(actor: Actor, item: SyncItem, clock_offset: timedelta) -> SyncRe
                 raise IdConflictError(item.id)
             # Inserted first: its unique key makes a concurrent copy of the item wait here.
             add_row(receipt)
-            receipt.code = apply_receipt(receipt)
-        return SyncResult(id=item.id, status=SyncStatus.APPLIED, code=receipt.code, message=None)
+            if code := apply_receipt(receipt):
+                receipt.code = code
+        return SyncResult(id=item.id, status=SyncStatus.APPLIED, code=code, message=None)
     except STORAGE_ERRORS:
         # The batch ends with 503, and the phone sends it again.
         raise
