@@ -4,7 +4,6 @@ import dataclasses
 import re
 
 import pytest
-from pydantic_core import to_jsonable_python
 from sqlalchemy import select
 
 from tests.support.access import PUBLIC, get_caller, list_access_rules, send_call
@@ -77,7 +76,7 @@ def test_route_refuses_other_roles(company, rule):
 def test_route_hides_rows_from_other_company(company, other_company, rule, role):
     call = rule.arrange(company)
     row_ids = list_row_ids(company)
-    names_row = row_ids & set(UUID_PATTERN.findall(str(to_jsonable_python([call.ids, call.json]))))
+    names_row = row_ids & set(UUID_PATTERN.findall(str([call.ids, call.json, call.form])))
 
     response = send_call(get_caller(other_company, role), rule, call)
 
