@@ -59,6 +59,21 @@ it("shows none of a user's data to another whose tokens are stored at launch", a
   expect(store.getState().workingData.user).toBeNull();
 });
 
+it("evicts an earlier role's data when a new token names another role", async () => {
+  const supervisor = await company.addUser('supervisor');
+  const { runtime, query } = await startPhone({ tokens: supervisor.tokens });
+  const clients = query('listClients');
+  await clients;
+  clients.unsubscribe();
+  await company.admin.api.patch(`/users/${supervisor.id}`, { role: 'guard' });
+
+  await runtime.tokenManager.refreshTokens(supervisor.tokens.access_token);
+
+  expect(
+    endpointsApi.endpoints.listClients.select()(runtime.store.getState()).data,
+  ).toBeUndefined();
+});
+
 it('keeps the preferences across a sign-out and a restart', async () => {
   phone.runtime.store.dispatch(setTheme('dark'));
   await phone.runtime.signOut();

@@ -2,6 +2,7 @@ import { jwtDecode } from 'jwt-decode';
 
 import { baseApi } from '../api/baseApi';
 import { createApiClient } from '../api/client';
+import { addTagTypes } from '../api/generated/endpoints';
 import { createI18n } from '../i18n';
 import { updateConnection } from '../store/connectionSlice';
 import { createStore } from '../store/createStore';
@@ -33,11 +34,22 @@ export function createRuntime(services) {
   }
 
   function adoptToken(accessToken) {
-    const userId = jwtDecode(accessToken).sub;
-    if (userId === getUserId()) return;
-    store.dispatch(baseApi.util.resetApiState());
-    store.dispatch(startSession({ userId }));
+    const { sub: userId, role, company_id: companyId } = jwtDecode(accessToken);
+    const { session } = store.getState();
+    if (userId !== session.userId || companyId !== session.companyId) {
+      store.dispatch(baseApi.util.resetApiState());
+    } else if (role !== session.role) {
+      // The cache holds what the earlier role was allowed to see.
+      store.dispatch(baseApi.util.invalidateTags(addTagTypes));
+    }
+    store.dispatch(startSession({ userId, role, companyId }));
   }
+
+  tokenManager.subscribe(() => {
+    const accessToken = tokenManager.getAccessToken();
+    // A refresh that ends during a sign-out must not start the session again.
+    if (accessToken && jwtDecode(accessToken).sub === getUserId()) adoptToken(accessToken);
+  });
 
   async function clearSession({ hasExpired }) {
     store.dispatch(endSession({ hasExpired }));

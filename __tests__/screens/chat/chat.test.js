@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { openDirectChat } from '../../support/chat';
 import { renderApp } from '../../support/renderApp';
@@ -71,6 +72,39 @@ it('shows a message that arrived while the phone was offline', async () => {
   expect(await screen.findByText('Are you there?')).toBeOnTheScreen();
 });
 
+describe('a history longer than one page', () => {
+  const MESSAGE_COUNT = 55;
+  const getMessageList = () => screen.UNSAFE_getByType(FlatList);
+  const waitForRowCount = (count) =>
+    waitFor(() => expect(getMessageList().props.data).toHaveLength(count));
+
+  async function sendManyMessages() {
+    for (let index = 0; index < MESSAGE_COUNT; index += 1) await adminChat.send(`Note ${index}`);
+  }
+
+  it('loads the earlier messages at the top of the list', async () => {
+    await sendManyMessages();
+    await openConversation();
+    await waitForRowCount(50);
+
+    fireEvent(getMessageList(), 'endReached');
+
+    await waitForRowCount(MESSAGE_COUNT);
+  });
+
+  it('fetches every message that was missed offline', async () => {
+    await adminChat.send('Before');
+    const { simulator } = await openConversation();
+    await screen.findByText('Before');
+    act(() => simulator.setOnline(false));
+    await sendManyMessages();
+
+    act(() => simulator.setOnline(true));
+
+    await waitForRowCount(MESSAGE_COUNT + 1);
+  });
+});
+
 it('shows a queued message as failed when the other person has blocked the sender', async () => {
   const { simulator } = await openConversation();
   act(() => simulator.setOnline(false));
@@ -104,7 +138,10 @@ it('reports a received message to the admins', async () => {
 
 it('replaces a message that an admin has removed', async () => {
   const messageId = await adminChat.send('Rude words');
-  const report = await guard.api.post('/message-reports', { message_id: messageId, reason: 'spam' });
+  const report = await guard.api.post('/message-reports', {
+    message_id: messageId,
+    reason: 'spam',
+  });
   await openConversation();
   await screen.findByText('Rude words');
 

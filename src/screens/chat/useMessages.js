@@ -46,7 +46,7 @@ export function useMessages(conversation) {
     isLoadingOlder,
     loadOlder() {
       const [oldest] = messages;
-      if (oldest?.sequence > 1 && !isLoadingOlder && !latestQuery.isFetching) {
+      if (oldest?.sequence > 1 && !isLoadingOlder) {
         fetchMessages({ conversationId, before: oldest.id });
       }
     },

@@ -1,26 +1,16 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { Banner } from '../../components';
+import { useForegroundValue } from '../../hooks/useForegroundValue';
 import { useServices } from '../../hooks/useServices';
 
 /** Leads to the system settings while they block notifications. */
 export function PermissionBanner() {
   const { t } = useTranslation();
   const { notifications, linking } = useServices();
-  const [isBlocked, setIsBlocked] = useState(false);
+  const permission = useForegroundValue(notifications.getPermission);
 
-  useEffect(() => {
-    async function readPermission() {
-      setIsBlocked((await notifications.getPermission()) !== 'granted');
-    }
-    readPermission();
-    const subscription = AppState.addEventListener('change', readPermission);
-    return () => subscription.remove();
-  }, [notifications]);
-
-  if (!isBlocked) return null;
+  if (permission === undefined || permission === 'granted') return null;
   return (
     <Banner
       tone="warning"
