@@ -9,6 +9,7 @@ export const TAGS_BY_EVENT = {
     'routes',
     'offline-snapshot',
     'coverage',
+    'incidents',
     'conversations',
   ],
   'shift:changed': [

@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from tests.support.chat import (
@@ -84,6 +86,15 @@ def test_both_users_open_the_same_conversation_concurrently(admin, guard):
     )
 
     assert first["id"] == second["id"]
+
+
+def test_concurrent_messages_get_consecutive_sequences(admin, guard, conversation):
+    senders = [admin, guard] * 3
+    run_concurrently([partial(send_message, sender, conversation) for sender in senders])
+
+    messages = admin.list_rows(f"/conversations/{conversation['id']}/messages")
+
+    assert [message["sequence"] for message in messages] == [6, 5, 4, 3, 2, 1]
 
 
 def test_conversation_without_message_is_not_listed(guard, conversation):
