@@ -1,1 +1,5 @@
-export const toursScreens = {};
+import { TourScreen } from './TourScreen';
+
+export const toursScreens = {
+  Tour: { component: TourScreen, roles: ['guard'] },
+};

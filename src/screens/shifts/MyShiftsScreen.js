@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ListCard, QueryState, Screen, Section, Skeleton } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { NotificationBell } from '../notifications/NotificationBell';
+
+import { HeroCard } from './HeroCard';
+import { ShiftItem } from './ShiftItem';
+import { ShiftStatusPill } from './ShiftStatusPill';
+import { useMyShifts } from './useMyShifts';
+
+export function MyShiftsScreen() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { query, duty, currentTime, nextAction, weeks, pastShifts } = useMyShifts();
+
+  return (
+    <Screen
+      title={t('shifts.title')}
+      eyebrow={formatDate(currentTime, 'long')}
+      actions={<NotificationBell />}
+      onRefresh={query.refetch}
+      isRefreshing={query.isFetching && !query.isLoading}
+    >
+      <QueryState query={query} skeleton={<Skeleton hasHero rowCount={3} />}>
+        {() => (
+          <>
+            {nextAction && <HeroCard nextAction={nextAction} duty={duty} currentTime={currentTime} />}
+            {!nextAction && weeks.length === 0 && (
+              <EmptyState
+                icon="calendar-outline"
+                title={t('shifts.emptyTitle')}
+                message={t('shifts.emptyMessage')}
+              />
+            )}
+            {weeks.map(({ title, shifts }) => (
+              <Section key={title} title={title}>
+                <ListCard>
+                  {shifts.map((shift) => (
+                    <ShiftItem key={shift.id} shift={shift} />
+                  ))}
+                </ListCard>
+              </Section>
+            ))}
+            {pastShifts.length > 0 && (
+              <Section title={t('shifts.recent')}>
+                <ListCard>
+                  {pastShifts.map((shift) => (
+                    <ShiftItem
+                      key={shift.id}
+                      shift={shift}
+                      statusPill={
+                        <ShiftStatusPill shift={shift} duty={duty} currentTime={currentTime} />
+                      }
+                    />
+                  ))}
+                </ListCard>
+              </Section>
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, QueryState, Row, Screen, Skeleton } from '../../components';
+import { useOfflineSnapshot } from '../../hooks/useOfflineSnapshot';
+
+import { ActiveTour } from './ActiveTour';
+import { BetweenTours } from './BetweenTours';
+import { CannotScanSheet } from './CannotScanSheet';
+import { NextCheckpointCard } from './NextCheckpointCard';
+import { ScanControls } from './ScanControls';
+import { useTour } from './useTour';
+
+export function TourScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useOfflineSnapshot();
+  const state = useTour();
+  const { duty, tour, nextCheckpoint, reader } = state;
+
+  function reportIncident() {
+    const source = tour ?? duty.entry;
+    navigation.navigate('IncidentForm', { shiftId: source?.shift_id, siteId: source?.site_id });
+  }
+
+  const footer = (
+    <>
+      {tour && <ScanControls reader={reader} checkpoint={nextCheckpoint} feedback={state.feedback} />}
+      <Row>
+        <Button
+          flex
+          variant="secondary"
+          icon="camera-outline"
+          label={t('tours.reportIncident')}
+          onPress={reportIncident}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      title={tour?.route_name ?? t('tours.title')}
+      actions={
+        tour && <Button size="small" variant="plain" label={t('tours.end.action')} onPress={state.endTour} />
+      }
+      toolbar={tour && <NextCheckpointCard tour={tour} instruction={nextCheckpoint.instruction} />}
+      footer={footer}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query} skeleton={<Skeleton hasHero rowCount={4} />}>
+        {() =>
+          tour ? (
+            <ActiveTour
+              tour={tour}
+              checkpoints={state.checkpoints}
+              reader={reader}
+              onCannotScan={state.openSkipForm}
+            />
+          ) : (
+            <BetweenTours duty={duty} finishedTour={state.finishedTour} />
+          )
+        }
+      </QueryState>
+      {tour && state.stepToSkip && (
+        <CannotScanSheet tourId={tour.id} step={state.stepToSkip} onClose={state.closeSkipForm} />
+      )}
+    </Screen>
+  );
+}
