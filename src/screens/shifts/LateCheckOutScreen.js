@@ -27,6 +27,8 @@ export function LateCheckOutScreen() {
       footer={<SubmitButton form={form} label={t('shifts.lateCheckOut.submit')} />}
     >
       <Intro
+        icon="time-outline"
+        tone="warning"
         title={t('shifts.lateCheckOut.title')}
         message={t('shifts.lateCheckOut.message', {
           site: site.name,
@@ -35,7 +37,12 @@ export function LateCheckOutScreen() {
       />
       <Form form={form}>
         <Row align="flex-start">
-          <DateField flex name="date" label={t('shifts.lateCheckOut.date')} minimumValue={checkInDate} />
+          <DateField
+            flex
+            name="date"
+            label={t('shifts.lateCheckOut.date')}
+            minimumValue={checkInDate}
+          />
           <TimeField flex name="time" label={t('shifts.lateCheckOut.time')} />
         </Row>
         <TextField multiline name="reason" label={t('shifts.lateCheckOut.reason')} />

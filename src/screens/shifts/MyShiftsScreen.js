@@ -25,7 +25,9 @@ export function MyShiftsScreen() {
       <QueryState query={query} skeleton={<Skeleton hasHero rowCount={3} />}>
         {() => (
           <>
-            {nextAction && <HeroCard nextAction={nextAction} duty={duty} currentTime={currentTime} />}
+            {nextAction && (
+              <HeroCard nextAction={nextAction} duty={duty} currentTime={currentTime} />
+            )}
             {!nextAction && weeks.length === 0 && (
               <EmptyState
                 icon="calendar-outline"

@@ -55,7 +55,11 @@ function CheckInActions({ shift, site, duty }) {
   return (
     <>
       {site && <SiteDistance site={site} />}
-      <NextActionButton action={isMove ? 'moveToShift' : 'checkIn'} shift={shift} nextShift={shift} />
+      <NextActionButton
+        action={isMove ? 'moveToShift' : 'checkIn'}
+        shift={shift}
+        nextShift={shift}
+      />
     </>
   );
 }

@@ -33,7 +33,9 @@ export function ShiftStatusPill({ shift, duty, currentTime, isOnHero = false }) 
       return { label: t('shifts.status.startedAgo', { duration }), tone: 'warning', icon };
     }
     const label =
-      minutesToStart === 0 ? t('shifts.status.startsNow') : t('shifts.status.startsIn', { duration });
+      minutesToStart === 0
+        ? t('shifts.status.startsNow')
+        : t('shifts.status.startsIn', { duration });
     return { label, tone: 'primary', icon };
   }
 

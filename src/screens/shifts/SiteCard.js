@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigation } from '@react-navigation/native';
 
 import { IconTile, ListCard, ListItem, Sheet } from '../../components';
 import { listSiteRoutes } from '../../lib/duty';

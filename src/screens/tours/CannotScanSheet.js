@@ -21,7 +21,11 @@ export function CannotScanSheet({ tourId, step, onClose }) {
     onClose();
   }
 
-  const form = useAppForm({ schema: SCHEMA, defaultValues: { reason: '' }, onSubmit: skipCheckpoint });
+  const form = useAppForm({
+    schema: SCHEMA,
+    defaultValues: { reason: '' },
+    onSubmit: skipCheckpoint,
+  });
 
   return (
     <FormSheet

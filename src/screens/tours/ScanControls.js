@@ -14,7 +14,11 @@ export function ScanControls({ reader, checkpoint, feedback }) {
     label: t('tours.nfc.action'),
     onPress: () => void reader.readNfcTag(),
   };
-  const qrButton = { icon: 'qr-code-outline', label: t('tours.qr.action'), onPress: reader.openCamera };
+  const qrButton = {
+    icon: 'qr-code-outline',
+    label: t('tours.qr.action'),
+    onPress: reader.openCamera,
+  };
   const prefersNfc = isNfcReady && Boolean(checkpoint.nfc_digest);
   const isIdle = reader.mode === 'idle';
   const isNfcChosen = isIdle ? prefersNfc : reader.mode === 'nfc';
@@ -42,7 +46,12 @@ export function ScanControls({ reader, checkpoint, feedback }) {
           />
         )}
         {isNfcReady && (
-          <Button isIconOnly size="large" variant="secondary" {...(isNfcChosen ? qrButton : nfcButton)} />
+          <Button
+            isIconOnly
+            size="large"
+            variant="secondary"
+            {...(isNfcChosen ? qrButton : nfcButton)}
+          />
         )}
       </Row>
     </>

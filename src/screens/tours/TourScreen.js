@@ -23,7 +23,9 @@ export function TourScreen({ navigation }) {
 
   const footer = (
     <>
-      {tour && <ScanControls reader={reader} checkpoint={nextCheckpoint} feedback={state.feedback} />}
+      {tour && (
+        <ScanControls reader={reader} checkpoint={nextCheckpoint} feedback={state.feedback} />
+      )}
       <Row>
         <Button
           flex
@@ -40,7 +42,14 @@ export function TourScreen({ navigation }) {
     <Screen
       title={tour?.route_name ?? t('tours.title')}
       actions={
-        tour && <Button size="small" variant="plain" label={t('tours.end.action')} onPress={state.endTour} />
+        tour && (
+          <Button
+            size="small"
+            variant="plain"
+            label={t('tours.end.action')}
+            onPress={state.endTour}
+          />
+        )
       }
       toolbar={tour && <NextCheckpointCard tour={tour} instruction={nextCheckpoint.instruction} />}
       footer={footer}

@@ -47,7 +47,10 @@ export function useScanRecorder(tour, checkpoints) {
       haptics.vibrate('warning');
       const isConfirmed = await confirm({
         title: t('tours.repeat.title', { count }),
-        message: t('tours.repeat.message', { name, next: tour.steps[tour.next_index].checkpoint_name }),
+        message: t('tours.repeat.message', {
+          name,
+          next: tour.steps[tour.next_index].checkpoint_name,
+        }),
         confirmLabel: t('tours.repeat.confirm'),
         isDestructive: true,
       });
