@@ -8,12 +8,13 @@ import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { createFileStorage } from './fileStorage';
 import { CHAT_OPTIONS, persistStateKey, QUERY_CACHE_OPTIONS } from './persistence';
+import { positionSlice } from './positionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { workingDataSlice } from './workingDataSlice';
 
 /** Never stored. */
-const DISCARDED_STATE = { connection: connectionSlice.reducer };
+const DISCARDED_STATE = { connection: connectionSlice.reducer, position: positionSlice.reducer };
 
 /** Stored, and kept at sign-out. */
 const PHONE_OWNED_STATE = {

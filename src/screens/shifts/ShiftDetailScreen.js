@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, MapCard, MapPin, QueryState, Screen, Skeleton, Text } from '../../components';
+import { LatestHandoverCard } from '../instructions/LatestHandoverCard';
 
 import { ShiftChangeCard } from './ShiftChangeCard';
 import { ShiftFooter } from './ShiftFooter';
@@ -41,6 +42,7 @@ export function ShiftDetailScreen({ route }) {
                 <Text>{shift.notes}</Text>
               </Card>
             ) : null}
+            <LatestHandoverCard siteId={shift.site_id} />
             <TimeRecordSection {...shiftProps} />
           </>
         )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListCard, ListItem, Sheet } from '../../components';
 import { listSiteRoutes } from '../../lib/duty';
 import { findById } from '../../lib/fieldRecords';
+import { HandoverNotesItem, SiteInstructionsItem } from '../instructions/BriefingItems';
 import { RouteItem } from '../tours/RouteItem';
 
 function RouteSheet({ route, checkpoints, onClose }) {
@@ -34,6 +35,7 @@ export function SiteCard({ shift, site, duty }) {
   const [isRouteOpen, setIsRouteOpen] = useState(false);
   const { snapshot } = duty;
   const route = findById(snapshot.routes, shift.route_id);
+  const isSiteStored = Boolean(findById(snapshot.sites, shift.site_id));
   const hasOtherRoutes = listSiteRoutes(snapshot, shift.site_id).some((other) => other !== route);
 
   return (
@@ -56,6 +58,8 @@ export function SiteCard({ shift, site, duty }) {
             onPress={() => navigation.navigate('Tour')}
           />
         )}
+        {isSiteStored && <SiteInstructionsItem siteId={shift.site_id} />}
+        {isSiteStored && <HandoverNotesItem siteId={shift.site_id} />}
       </ListCard>
       {isRouteOpen && route && (
         <RouteSheet
