@@ -13,6 +13,7 @@ from watchpost.core.schemas import (
     PageQuery,
     Timestamp,
 )
+from watchpost.leave.models import LeaveType
 from watchpost.scheduling.eligibility import FindingCode
 from watchpost.scheduling.models import ShiftStatus
 
@@ -214,6 +215,7 @@ class ScheduleLeave(OutputSchema):
     guard_id: UUID
     from_date: date
     to_date: date
+    type: LeaveType
 
 
 class ScheduleOut(OutputSchema):

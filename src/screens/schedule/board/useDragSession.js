@@ -1,0 +1,49 @@
+/** The part of a drag that runs in React. It renders only when the finger enters another cell. */
+import { useRef, useState } from 'react';
+
+import { useServices } from '../../../hooks/useServices';
+import { findBlock } from '../../../lib/schedule/geometry';
+
+export function useDragSession({ layout, onLiftShift, onMoveShift, onAddShifts }) {
+  const { haptics } = useServices();
+  const [drag, setDrag] = useState(null);
+  // A short drag can end before its start has rendered.
+  const originRef = useRef(null);
+
+  function propose(origin, cell) {
+    // A live update can remove rows during the drag.
+    const rowIndex = Math.min(cell.rowIndex, layout.rows.length - 1);
+    return origin.block
+      ? layout.proposeMove(origin.block, { ...cell, rowIndex })
+      : layout.proposeNewShifts(origin, cell);
+  }
+
+  function onCellChange(cell) {
+    const origin = originRef.current;
+    if (origin) setDrag({ origin, proposal: propose(origin, cell) });
+  }
+
+  function onStart(point, cell) {
+    const row = layout.rows[cell.rowIndex];
+    const block = findBlock(row, point);
+    if (block && !onLiftShift(block.shift)) return;
+    haptics.vibrate('tap');
+    originRef.current = { ...point, row, block };
+    onCellChange(cell);
+  }
+
+  function onEnd(cell) {
+    const origin = originRef.current;
+    originRef.current = null;
+    setDrag(null);
+    if (!origin || !cell) return;
+    const { shifts } = propose(origin, cell);
+    if (origin.block) {
+      onMoveShift(origin.block.shift, shifts[0]);
+    } else {
+      onAddShifts(shifts);
+    }
+  }
+
+  return { drag, onStart, onCellChange, onEnd };
+}
