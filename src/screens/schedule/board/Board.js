@@ -28,7 +28,10 @@ const SCROLL_EVENT_INTERVAL_MS = 16;
 export function Board({ layout, header, RowContent, onOpenShift, onRefresh, ...dragProps }) {
   const styles = useStyles(createBoardStyles);
   const refreshControl = useRefreshControl(onRefresh);
-  const scroll = { horizontal: useScrollAxis('x', layout.initialScrollX), vertical: useScrollAxis('y') };
+  const scroll = {
+    horizontal: useScrollAxis('x', layout.initialScrollX),
+    vertical: useScrollAxis('y'),
+  };
   const { ref: horizontalRef, offset: scrollX, onScroll: onHorizontalScroll } = scroll.horizontal;
   const { ref: verticalRef, onScroll: onVerticalScroll } = scroll.vertical;
   const context = useMemo(() => ({ scrollX, onOpenShift }), [scrollX, onOpenShift]);
