@@ -46,6 +46,29 @@ test('an empty company', async ({ openPhone, company }) => {
   await getButton(page, 'Add site').click();
   await page.getByTestId('map').last().click();
   await captureScreen(page, 'sites/site-form', { isMainScreen: true });
+
+  await page.getByLabel('Add a licence type').fill('First aid');
+  await page.getByLabel('Add a licence type').press('Enter');
+  await page.getByText('shows a warning').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sites/site-form-end');
+});
+
+test('the setup checklist', async ({ openPhone, company }) => {
+  await company.addSite();
+  const { page } = await openPhone(company.admin);
+  await expect(page.getByText('4 of 6 steps done')).toBeVisible();
+  await captureScreen(page, 'sites/setup-checklist', { isMainScreen: true });
+});
+
+test('an archived client', async ({ openPhone, company }) => {
+  const { client } = await company.addSite();
+  await company.api.delete(`/clients/${client.id}`);
+  const { page } = await openPhone(company.admin);
+  await openClients(page);
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await getButton(page, client.name).click();
+  await expect(getButton(page, 'Restore client')).toBeVisible();
+  await captureScreen(page, 'sites/client-archived');
 });
 
 test('a site and its checkpoints', async ({ openPhone }) => {

@@ -1,9 +1,10 @@
 import { create as createQrCode } from 'qrcode';
 
+import { escapeHtml } from './html';
+
 /** The highest level, because a label outdoors gets scratched and dirty. */
 export const QR_ERROR_CORRECTION_LEVEL = 'H';
 const QUIET_ZONE_MODULES = 4;
-const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
 const STYLE_SHEET = `
   @page { margin: 12mm; }
@@ -16,10 +17,6 @@ const STYLE_SHEET = `
   svg { width: 50mm; height: 50mm; }
   h2 { margin: 0; font-size: 15pt; }
   p { margin: 1mm 0 0; font-size: 10pt; }`;
-
-function escapeHtml(text) {
-  return text.replace(/[&<>"']/g, (character) => HTML_ENTITIES[character]);
-}
 
 function buildQrSvg(value) {
   const { size, data } = createQrCode(value, {
