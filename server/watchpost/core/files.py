@@ -8,6 +8,7 @@ from datetime import datetime, timedelta
 from pathlib import Path
 from uuid import uuid4
 
+from apiflask.types import ResponsesObjectType
 from flask import Response, send_file
 from flask_babel import gettext as _
 from itsdangerous import BadData, URLSafeSerializer
@@ -96,6 +97,11 @@ def send_download(download: Download) -> Response:
     response.cache_control.private = True
     response.headers["X-Content-Type-Options"] = "nosniff"
     return response
+
+
+def describe_download(content_type: str) -> ResponsesObjectType:
+    """Returns the `responses` of `@blueprint.doc` for a view that sends a file."""
+    return {200: {"description": "The file", "content": {content_type: {}}}}
 
 
 def create_signed_url(download: Download) -> SignedUrl:

@@ -9,6 +9,7 @@ from watchpost.core.files import (
     MEGABYTE,
     SignedUrl,
     create_signed_url,
+    describe_download,
     read_upload,
     send_download,
     store_file,
@@ -92,7 +93,7 @@ def delete_document(document_id: UUID) -> str:
 
 @blueprint.get("/documents/<uuid:document_id>/file")
 @require_roles(*_READER_ROLES)
-@blueprint.doc(responses={200: {"description": "The document", "content": {"*/*": {}}}})
+@blueprint.doc(responses=describe_download("*/*"))
 @transactional
 def download_document(document_id: UUID) -> Response:
     return send_download(queries.get_document_download(get_actor(), document_id))

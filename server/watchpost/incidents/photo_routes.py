@@ -6,7 +6,7 @@ from flask import Response
 from watchpost.accounts.auth import get_actor, require_roles, transactional
 from watchpost.accounts.models import ALL_ROLES, STAFF_ROLES
 from watchpost.core.database import read_transaction, write_transaction
-from watchpost.core.files import Download, read_upload, send_download, store_file
+from watchpost.core.files import Download, describe_download, read_upload, send_download, store_file
 from watchpost.core.http import allow_upload, create_blueprint
 from watchpost.incidents import queries, service
 from watchpost.incidents.images import MAX_PHOTO_SIZE, convert_photo
@@ -14,8 +14,6 @@ from watchpost.incidents.models import IncidentPhoto
 from watchpost.incidents.schemas import PhotoOut, PhotoUpload
 
 blueprint = create_blueprint("incidents", name="incident_photos")
-
-_JPEG_RESPONSE = {200: {"description": "The photo", "content": {"image/jpeg": {}}}}
 
 
 @blueprint.post("/incidents/<uuid:incident_id>/photos")
@@ -47,7 +45,7 @@ def upload_incident_photo(incident_id: UUID, form: PhotoUpload) -> PhotoOut:
 
 @blueprint.get("/incidents/<uuid:incident_id>/photos/<uuid:photo_id>")
 @require_roles(*ALL_ROLES)
-@blueprint.doc(responses=_JPEG_RESPONSE)
+@blueprint.doc(responses=describe_download("image/jpeg"))
 @transactional
 def download_incident_photo(incident_id: UUID, photo_id: UUID) -> Response:
     photo = queries.get_visible_photo(get_actor(), incident_id, photo_id)
@@ -56,7 +54,7 @@ def download_incident_photo(incident_id: UUID, photo_id: UUID) -> Response:
 
 @blueprint.get("/incidents/<uuid:incident_id>/photos/<uuid:photo_id>/thumbnail")
 @require_roles(*ALL_ROLES)
-@blueprint.doc(responses=_JPEG_RESPONSE)
+@blueprint.doc(responses=describe_download("image/jpeg"))
 @transactional
 def download_incident_thumbnail(incident_id: UUID, photo_id: UUID) -> Response:
     photo = queries.get_visible_photo(get_actor(), incident_id, photo_id)

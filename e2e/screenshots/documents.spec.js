@@ -1,0 +1,45 @@
+import { captureScreen, expect, test } from '../support';
+
+const PDF_FILE = { name: 'Fire plan.pdf', mimeType: 'application/pdf', base64: btoa('%PDF-1.7') };
+
+function getButton(page, name) {
+  return page.getByRole('button', { name }).last();
+}
+
+async function openDocuments(page) {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await getButton(page, 'Documents').click();
+}
+
+test("a client user's documents", async ({ openPhone }) => {
+  const { page } = await openPhone('client@example.com');
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await expect(page.getByText('Service agreement')).toBeVisible();
+  await captureScreen(page, 'documents/client', { isMainScreen: true });
+});
+
+test("the planner's documents", async ({ openPhone }) => {
+  const { page, simulator } = await openPhone('admin');
+  await openDocuments(page);
+  await getButton(page, 'Actions for Service agreement').click();
+  await captureScreen(page, 'documents/menu');
+
+  await getButton(page, 'Close').click();
+  await simulator.setNextDocument(PDF_FILE);
+  await getButton(page, 'Upload document').click();
+  await getButton(page, /^Client:/).click();
+  await page.getByRole('radio', { name: 'Harbour Logistics' }).click();
+  await captureScreen(page, 'documents/upload');
+
+  await simulator.setOnline(false);
+  await getButton(page, /^Upload$/).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'documents/upload-failed', { isMainScreen: true });
+});
+
+test('a company without documents', async ({ openPhone, company }) => {
+  const { page } = await openPhone(company.admin);
+  await openDocuments(page);
+  await expect(page.getByText('No documents yet')).toBeVisible();
+  await captureScreen(page, 'documents/empty');
+});
