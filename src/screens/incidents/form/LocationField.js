@@ -30,13 +30,13 @@ export function LocationField() {
   const sites = useReportableSites();
   const [isChoosing, setIsChoosing] = useState(false);
   const site = sites.find(({ id }) => id === field.value);
-  const canChooseSite = !site || (sites.length > 1 && !getValues('shift_id'));
+  const canChooseSite = !site || sites.length > 1;
   const positionText = position
     ? describePosition(position, snapshot?.checkpoints ?? [], t)
     : t(`incidents.form.positionStatuses.${status}`);
 
   function selectSite(siteId) {
-    setValue('shift_id', null);
+    if (siteId !== field.value) setValue('shift_id', null);
     field.onChange(siteId);
   }
 
@@ -49,6 +49,7 @@ export function LocationField() {
           title={site?.name ?? t('incidents.form.chooseSite')}
           titleColor={site ? 'text' : 'primary'}
           subtitle={joinDetails(positionText, formatTime(getValues('occurred_at')))}
+          hasChevron={canChooseSite && !getValues('shift_id')}
           onPress={canChooseSite ? () => setIsChoosing(true) : undefined}
         />
       </ListCard>
