@@ -1,4 +1,4 @@
-"""Files on the server's disk. A row keeps a file's `stored_name`; the API never shows it."""
+"""Files on the server's disk. A row refers to a file by its `stored_name`."""
 
 import os
 from collections.abc import Iterator

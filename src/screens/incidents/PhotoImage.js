@@ -18,7 +18,12 @@ export function PhotoImage({ photo, isThumbnail = false }) {
   const attemptKey = loadedKey ?? String(isOnline);
 
   return (
-    <Stack aria-hidden align="center" justify="center" style={StyleSheet.absoluteFill}>
+    <Stack
+      aria-hidden
+      align="center"
+      justify="center"
+      style={[StyleSheet.absoluteFill, styles.frame]}
+    >
       {!loadedKey && <Icon name="image-outline" size="lg" color="muted" />}
       <Image
         key={attemptKey}
@@ -32,3 +37,5 @@ export function PhotoImage({ photo, isThumbnail = false }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ frame: { pointerEvents: 'none' } });

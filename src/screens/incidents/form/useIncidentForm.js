@@ -20,7 +20,7 @@ const schema = object({
   site_id: requiredChoice(),
 });
 
-/** The time and the position are those of the report's start, also if it is finished later. */
+/** A report keeps the time of its start, also if it is finished later. */
 function useEmptyReport({ shiftId, siteId }) {
   const { clock, crypto } = useServices();
   const { entry, snapshot } = useDuty();

@@ -81,9 +81,7 @@ export function PlannerIncidents() {
           ))}
         </FilterChipRow>
       )}
-      {kind === 'alarms' ? (
-        null
-      ) : (
+      {kind === 'alarms' ? null : (
         <QueryState query={query}>
           {({ items }) => (
             <IncidentList
