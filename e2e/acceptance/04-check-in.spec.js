@@ -1,7 +1,11 @@
 import { expect, SITE_POSITION, test } from '../support';
 import { addGuardShift, pressButton } from '../support/guard';
 
-test('a check-in at the site stores its position, unflagged', async ({ company, server, openPhone }) => {
+test('a check-in at the site stores its position, unflagged', async ({
+  company,
+  server,
+  openPhone,
+}) => {
   const { guard } = await addGuardShift(company, server, { startsInMinutes: 10 });
   const { page } = await openPhone(guard);
 
@@ -10,5 +14,7 @@ test('a check-in at the site stores its position, unflagged', async ({ company, 
   await expect(page.getByText('Sharing your location while on duty')).toBeVisible();
   await expect
     .poll(() => company.api.list('/time-entries'))
-    .toMatchObject([{ check_in_lat: SITE_POSITION.lat, check_in_lng: SITE_POSITION.lng, flags: [] }]);
+    .toMatchObject([
+      { check_in_lat: SITE_POSITION.lat, check_in_lng: SITE_POSITION.lng, flags: [] },
+    ]);
 });

@@ -1,7 +1,11 @@
 import { expect, test } from '../support';
 import { addGuardShift, pressButton } from '../support/guard';
 
-test('a denied location blocks check-in and offers Settings', async ({ company, server, openPhone }) => {
+test('a denied location blocks check-in and offers Settings', async ({
+  company,
+  server,
+  openPhone,
+}) => {
   const { guard } = await addGuardShift(company, server);
   const { page, simulator } = await openPhone(guard, { permissions: { location: 'denied' } });
 

@@ -1,7 +1,11 @@
 import { expect, test } from '../support';
 import { addGuardShift, pressButton, scanNfcTag } from '../support/guard';
 
-test('an NFC scan marks the checkpoint and shows in Live ops', async ({ company, server, openPhone }) => {
+test('an NFC scan marks the checkpoint and shows in Live ops', async ({
+  company,
+  server,
+  openPhone,
+}) => {
   const { guard, checkpoints } = await addGuardShift(company, server);
   const office = await openPhone(await company.addUser('supervisor', 'Daniel Reyes'));
   const phone = await openPhone(guard);

@@ -11,7 +11,12 @@ async function walkTour(phone, checkpoints) {
   await expect(phone.page.getByText('Tour completed')).toBeVisible();
 }
 
-test('a whole shift works from a cold start in flight mode', async ({ company, server, openPhone, setTime }) => {
+test('a whole shift works from a cold start in flight mode', async ({
+  company,
+  server,
+  openPhone,
+  setTime,
+}) => {
   const { guard, checkpoints } = await addGuardShift(company, server);
   const phone = await openPhone(guard);
   const { page, simulator } = phone;

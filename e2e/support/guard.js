@@ -18,7 +18,10 @@ export async function addGuardShift(company, server, { startsInMinutes = 10, max
 
 /** Screens below the top one stay in the document, so the last match is the visible one. */
 export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' }).last().click();
+  return page
+    .getByRole('button', { name, exact: typeof name === 'string' })
+    .last()
+    .click();
 }
 
 export async function scanNfcTag({ page, simulator }, uid) {

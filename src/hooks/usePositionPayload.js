@@ -20,18 +20,20 @@ export function usePositionWatch(isActive) {
     let isMounted = true;
     let stopWatch = null;
 
-    async function restartWatch() {
+    async function updateWatch() {
       const permission = await location.getPermission();
-      stopWatch?.();
-      stopWatch = null;
-      if (!isMounted || permission !== 'granted' || AppState.currentState === 'background') return;
-      stopWatch = location.watchPosition((position) =>
+      if (!isMounted || permission !== 'granted' || AppState.currentState === 'background') {
+        stopWatch?.();
+        stopWatch = null;
+        return;
+      }
+      stopWatch ??= location.watchPosition((position) =>
         dispatch(storePosition({ position, receivedAt: clock.getTime() })),
       );
     }
 
-    restartWatch();
-    const subscription = AppState.addEventListener('change', restartWatch);
+    updateWatch();
+    const subscription = AppState.addEventListener('change', updateWatch);
     return () => {
       isMounted = false;
       subscription.remove();

@@ -1,12 +1,18 @@
-from datetime import timedelta
+import json
+from datetime import datetime, timedelta
 from functools import partial
+from pathlib import Path
 
 import pytest
 
-from tests.support.clock import START_TIME, parse_local_time
+from tests.support.clock import START_TIME
 from tests.support.companies import SITE_POSITION
 from tests.support.field import check_in, check_out, get_result_code
 from tests.support.http import get_error, list_events, run_concurrently
+
+WINDOW_CASES = json.loads(
+    (Path(__file__).parents[3] / "test-cases" / "check-in-window.json").read_text()
+)
 
 
 def get_entry(user, entry_id):
@@ -33,20 +39,14 @@ def test_direct_check_in_takes_fields_of_data_model(company, guard):
     assert (entry["check_in_at"], entry["flags"]) == ("2027-01-11T07:00:00Z", ["far"])
 
 
-@pytest.mark.parametrize(
-    ("local_time", "expected_code"),
-    [
-        ("2027-01-11 23:49", "check_in_too_early"),
-        ("2027-01-11 23:50", None),
-        ("2027-01-12 08:04", None),
-        ("2027-01-12 08:05", "shift_ended"),
-    ],
-)
-def test_check_in_window(company, guard, clock, local_time, expected_code):
-    shift = company.create_shift(start_at=parse_local_time("2027-01-12 00:05"))
-    clock.set_time(parse_local_time(local_time))
+@pytest.mark.parametrize("case", WINDOW_CASES, ids=lambda case: case["name"])
+def test_check_in_window(company, guard, clock, case):
+    shift = company.create_shift(
+        start_at=datetime.fromisoformat(case["start_at"]), end_at=case["end_at"]
+    )
+    clock.set_time(datetime.fromisoformat(case["time"]))
 
-    assert get_result_code(guard, "check_in", shift_id=shift["id"]) == expected_code
+    assert get_result_code(guard, "check_in", shift_id=shift["id"]) == case["expected_code"]
 
 
 @pytest.mark.parametrize(

@@ -23,6 +23,16 @@ def test_start_ends_active_tour(company, guard, get_tour):
     assert get_tour()["status"] == "incomplete"
 
 
+def test_backlog_of_earlier_phone_leaves_active_tour_running(company, guard, clock):
+    earlier_start = guard.build_item("tour_start", shift_id=company.shift["id"])
+    clock.advance(hours=1)
+    tour_id = start_tour(guard, company.shift)
+
+    guard.sync_items(earlier_start)
+
+    assert [tour["id"] for tour in guard.list_rows("/tour-runs", status="active")] == [tour_id]
+
+
 def test_concurrent_starts_leave_one_active_tour(company, guard):
     run_concurrently([partial(start_tour, guard, company.shift)] * 4)
 

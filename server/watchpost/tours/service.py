@@ -41,8 +41,14 @@ def start_tour(item: FieldItem[TourStartPayload]) -> TourRun:
         started_at=started_at,
         checkpoint_count=len(revision.checkpoint_ids),
     )
-    end_active_tour(item.user_id, started_at)
-    set_deadline(tour, server_time + timedelta(minutes=revision.max_gap_min))
+    active_tour = _lock_active_tour(item.user_id)
+    if active_tour and server_time < min(active_tour.started_at, active_tour.created_at):
+        # The backlog of a guard's earlier phone must not end the tour that they are walking now.
+        close_tour(tour, active_tour.started_at)
+    else:
+        if active_tour:
+            _end_early(active_tour, started_at)
+        set_deadline(tour, server_time + timedelta(minutes=revision.max_gap_min))
     add_row(tour)
     alerts_service.record_tour_start(tour, server_time)
     emit_tour_changed(tour)
@@ -57,10 +63,10 @@ def end_tour(item: FieldItem[TourEndPayload]) -> TourRun:
     return tour
 
 
-def end_active_tour(guard_id: UUID, ended_at: datetime, *, shift_id: UUID | None = None) -> None:
-    """With `shift_id`, a tour of another shift continues."""
-    tour = find_row(select_active_tour(guard_id).with_for_update(key_share=True))
-    if tour and shift_id in (None, tour.shift_id):
+def end_shift_tour(guard_id: UUID, shift_id: UUID, ended_at: datetime) -> None:
+    """Ends the guard's active tour, unless it belongs to another shift."""
+    tour = _lock_active_tour(guard_id)
+    if tour and tour.shift_id == shift_id:
         _end_early(tour, ended_at)
 
 
@@ -85,6 +91,10 @@ def close_tour(tour: TourRun, ended_at: datetime) -> None:
 
 def emit_tour_changed(tour: TourRun) -> None:
     emit_after_commit("tour:changed", {}, [tour.guard_id, *list_site_viewer_ids(tour.site_id)])
+
+
+def _lock_active_tour(guard_id: UUID) -> TourRun | None:
+    return find_row(select_active_tour(guard_id).with_for_update(key_share=True))
 
 
 def _end_early(tour: TourRun, ended_at: datetime) -> None:

@@ -35,7 +35,7 @@ def finish_duty(entry: TimeEntry, server_time: datetime | None = None) -> None:
     if entry.check_out_at is None:
         raise ValueError(f"time_entry_id={entry.id} has no check_out_at")
     break_service.end_open_break(entry, entry.check_out_at)
-    tours_service.end_active_tour(entry.guard_id, entry.check_out_at, shift_id=entry.shift_id)
+    tours_service.end_shift_tour(entry.guard_id, entry.shift_id, entry.check_out_at)
     shift = lock_row(Shift, entry.shift_id)
     if shift.guard_id == entry.guard_id:
         scheduling_service.mark_shift_completed(shift)

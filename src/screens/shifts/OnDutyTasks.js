@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDuty } from '../../hooks/useDuty';
+import { usePositionWatch } from '../../hooks/usePositionPayload';
 import { usePositionSharing } from '../../hooks/usePositionSharing';
 import { useServices } from '../../hooks/useServices';
 import { findById } from '../../lib/fieldRecords';
@@ -38,6 +39,7 @@ export function OnDutyTasks() {
   const { snapshot, entry, shift } = useDuty();
   // The server drops positions until it has the check-in.
   const isCheckInStored = Boolean(entry && findById(snapshot.time_entries, entry.id));
+  usePositionWatch(Boolean(entry));
   usePositionSharing(isCheckInStored);
   useCheckOutReminder(shift);
   return null;

@@ -26,7 +26,8 @@ export function ShiftStatusPill({ shift, duty, currentTime, isOnHero = false }) 
     const minutesToStart = Math.ceil(getMinutesBetween(currentTime, shift.start_at));
     const icon = 'time-outline';
     if (minutesToStart > MAX_COUNTDOWN_MINUTES) {
-      return { label: formatRelativeDate(shift.start_at), tone: 'primary', icon };
+      const label = isOnHero ? formatRelativeDate(shift.start_at) : t('shifts.status.upcoming');
+      return { label, tone: 'primary', icon };
     }
     const duration = formatDuration(Math.abs(minutesToStart));
     if (minutesToStart < 0) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, QueryState, Row, Screen, Skeleton } from '../../components';
 import { useOfflineSnapshot } from '../../hooks/useOfflineSnapshot';
+import { SharingNotice } from '../shifts/SharingNotice';
 
 import { ActiveTour } from './ActiveTour';
 import { BetweenTours } from './BetweenTours';
@@ -25,6 +26,9 @@ export function TourScreen({ navigation }) {
     <>
       {tour && (
         <ScanControls reader={reader} checkpoint={nextCheckpoint} feedback={state.feedback} />
+      )}
+      {state.finishedTour && (
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       )}
       <Row>
         <Button
@@ -69,6 +73,7 @@ export function TourScreen({ navigation }) {
           )
         }
       </QueryState>
+      {duty.entry && reader.mode === 'idle' && <SharingNotice />}
       {tour && state.stepToSkip && (
         <CannotScanSheet tourId={tour.id} step={state.stepToSkip} onClose={state.closeSkipForm} />
       )}
