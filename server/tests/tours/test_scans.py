@@ -107,6 +107,12 @@ def test_offline_tour_survives_route_edit_and_tag_replacement(company, admin, gu
     assert guard.get_row(f"/tour-runs/{start['id']}")["status"] == "completed"
 
 
+def test_replaced_qr_code_is_unknown_afterwards(company, admin, guard, tour_id):
+    admin.post(f"/checkpoints/{company.checkpoints[0]['id']}/qr-code")
+
+    assert scan_checkpoint(guard, tour_id, company.checkpoints[0])["code"] == "unknown_tag"
+
+
 def test_scan_after_end_is_rejected(company, guard, tour_id):
     guard.apply_item("tour_end", tour_run_id=tour_id)
 

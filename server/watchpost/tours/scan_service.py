@@ -11,21 +11,24 @@ from watchpost.core.errors import RuleError
 from watchpost.core.field_items import FieldItem
 from watchpost.core.rows import add_row, get_row
 from watchpost.sites.models import Checkpoint, RouteRevision
-from watchpost.sites.queries import find_scanned_checkpoint
 from watchpost.tours.flags import list_scan_flags
 from watchpost.tours.models import CheckpointSkip, Scan, TourRun, TourStatus
 from watchpost.tours.progress import ScanOutcome, TourProgress
 from watchpost.tours.schemas import CheckpointSkipPayload, ScanPayload
 from watchpost.tours.service import close_tour, emit_tour_changed, lock_own_tour, set_deadline
+from watchpost.tours.tag_queries import find_tag_owner
 
 
 def record_scan(item: FieldItem[ScanPayload]) -> Scan | None:
     """Returns None for a repeat of the last-scanned checkpoint, which changes nothing."""
     payload = item.payload
-    tour = lock_own_tour(item.user_id, payload.tour_run_id)
-    revision = get_row(RouteRevision, tour.route_revision_id)
-    checkpoint = find_scanned_checkpoint(
-        revision.checkpoint_ids, payload.method, payload.tag_value, payload.occurred_at
+    tour, revision = lock_own_tour(item.user_id, payload.tour_run_id)
+    checkpoint = find_tag_owner(
+        tour.site_id,
+        revision.checkpoint_ids,
+        payload.method,
+        payload.tag_value,
+        payload.occurred_at,
     )
     if checkpoint is None:
         raise RuleError(
@@ -60,8 +63,7 @@ def record_scan(item: FieldItem[ScanPayload]) -> Scan | None:
 
 def skip_checkpoint(item: FieldItem[CheckpointSkipPayload]) -> None:
     payload = item.payload
-    tour = lock_own_tour(item.user_id, payload.tour_run_id)
-    revision = get_row(RouteRevision, tour.route_revision_id)
+    tour, revision = lock_own_tour(item.user_id, payload.tour_run_id)
     _check_tour_running(tour, payload.occurred_at)
     index = tour.next_index if payload.checkpoint_index is None else payload.checkpoint_index
     if not tour.next_index <= index < tour.checkpoint_count:

@@ -4,13 +4,14 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from watchpost.accounts.models import User
 from watchpost.alerts import service as alerts_service
 from watchpost.alerts.models import SkipCause
 from watchpost.core.clock import get_current_time
-from watchpost.core.errors import RuleError
+from watchpost.core.database import get_session
+from watchpost.core.errors import NotFoundError, RuleError
 from watchpost.core.events import emit_after_commit
 from watchpost.core.field_items import FieldItem
 from watchpost.core.rows import add_row, find_row, get_row, lock_row
@@ -24,6 +25,14 @@ from watchpost.tours.schemas import TourEndPayload, TourStartPayload
 
 # The rest of a backlog arrives within this time, so the deadline job waits for it.
 BACKLOG_GRACE_PERIOD = timedelta(seconds=10)
+
+_LOCK_OWN_TOUR = (
+    select(TourRun, RouteRevision)
+    .join(RouteRevision, RouteRevision.id == TourRun.route_revision_id)
+    .where(TourRun.id == bindparam("tour_run_id"), TourRun.guard_id == bindparam("guard_id"))
+    .with_for_update(key_share=True, of=TourRun)
+    .execution_options(populate_existing=True)
+)
 
 
 def start_tour(item: FieldItem[TourStartPayload]) -> TourRun:
@@ -57,7 +66,7 @@ def start_tour(item: FieldItem[TourStartPayload]) -> TourRun:
 
 def end_tour(item: FieldItem[TourEndPayload]) -> TourRun:
     """Ending a tour that has already ended changes nothing."""
-    tour = lock_own_tour(item.user_id, item.payload.tour_run_id)
+    tour, _revision = lock_own_tour(item.user_id, item.payload.tour_run_id)
     if tour.status == TourStatus.ACTIVE:
         _end_early(tour, item.payload.occurred_at)
     return tour
@@ -70,11 +79,13 @@ def end_shift_tour(guard_id: UUID, shift_id: UUID, ended_at: datetime) -> None:
         _end_early(tour, ended_at)
 
 
-def lock_own_tour(guard_id: UUID, tour_run_id: UUID) -> TourRun:
-    own_tours = (
-        select(TourRun).filter_by(guard_id=guard_id).execution_options(populate_existing=True)
-    )
-    return get_row(TourRun, tour_run_id, own_tours.with_for_update(key_share=True))
+def lock_own_tour(guard_id: UUID, tour_run_id: UUID) -> tuple[TourRun, RouteRevision]:
+    parameters = {"guard_id": guard_id, "tour_run_id": tour_run_id}
+    row = get_session().execute(_LOCK_OWN_TOUR, parameters).first()
+    if row is None:
+        raise NotFoundError(f"No TourRun with id={tour_run_id} is visible to the caller")
+    tour, revision = row
+    return tour, revision
 
 
 def set_deadline(tour: TourRun, deadline_at: datetime) -> None:
