@@ -14,6 +14,8 @@ from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import QueuePool, event, make_url
 from sqlalchemy.orm import Session
 
+_WRITE_LOCK_TIMEOUT_SECONDS = 30
+
 logger = logging.getLogger(__name__)
 
 db = SQLAlchemy(session_options={"expire_on_commit": False})
@@ -86,7 +88,9 @@ def _run_transaction(company_id: UUID | None, *, is_write: bool) -> Iterator[Non
     sqlite_write_lock = current_app.extensions.get("sqlite_write_lock")
     with ExitStack() as cleanup:
         if sqlite_write_lock and is_write:
-            cleanup.enter_context(sqlite_write_lock)
+            if not sqlite_write_lock.acquire(timeout=_WRITE_LOCK_TIMEOUT_SECONDS):
+                raise TimeoutError(f"The write lock was held for {_WRITE_LOCK_TIMEOUT_SECONDS} s")
+            cleanup.callback(sqlite_write_lock.release)
         g.transaction = transaction
         cleanup.callback(g.pop, "transaction")
         cleanup.callback(transaction.session.close)
