@@ -1,9 +1,9 @@
 import { escapeHtml } from './html';
 
 const buildStyleSheet = (colors) => `
-  @page { margin: 16mm; }
+  @page { margin: 10mm; }
   body {
-    margin: 0; color: ${colors.text}; overflow-wrap: anywhere;
+    margin: 6mm; color: ${colors.text}; overflow-wrap: anywhere;
     font: 11pt/1.45 -apple-system, Roboto, Helvetica, sans-serif;
   }
   header { padding-bottom: 4mm; border-bottom: 2px solid ${colors.primary}; }

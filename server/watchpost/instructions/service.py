@@ -35,9 +35,7 @@ def publish_instruction(actor_id: UUID, site_id: UUID, body: InstructionUpdate) 
     if body.expected_version not in (None, current_version):
         raise RuleError(
             "stale_instruction",
-            _(
-                "Someone else has changed these instructions. Read their version first."
-            ),
+            _("Someone else has changed these instructions. Read their version first."),
             f"expected_version={body.expected_version}, but the current one is {current_version}",
         )
     instruction = SiteInstruction(
