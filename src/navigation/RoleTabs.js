@@ -17,7 +17,7 @@ export function RoleTabs(screenProps) {
   const company = useCompany();
   const { size } = useTheme();
 
-  if (role === 'admin' && !company.setup_completed && SCREENS.CompanySetup) {
+  if (role === 'admin' && !company.setup_completed) {
     const CompanySetup = SCREENS.CompanySetup.component;
     return <CompanySetup {...screenProps} />;
   }
