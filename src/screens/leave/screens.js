@@ -1,1 +1,9 @@
-export const leaveScreens = {};
+import { LeaveApprovalsScreen } from './LeaveApprovalsScreen';
+import { LeaveFormScreen } from './LeaveFormScreen';
+import { LeaveScreen } from './LeaveScreen';
+
+export const leaveScreens = {
+  Leave: { component: LeaveScreen, roles: ['guard'] },
+  LeaveForm: { component: LeaveFormScreen, roles: ['guard'], presentation: 'modal' },
+  LeaveApprovals: { component: LeaveApprovalsScreen, roles: ['admin', 'supervisor'] },
+};

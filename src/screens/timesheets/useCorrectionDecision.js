@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDecideCorrectionRequestMutation } from '../../api/generated/endpoints';
+import { useRunAction, useToast } from '../../components';
+
+export function useCorrectionDecision(correction) {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const showToast = useToast();
+  const [decideRequest] = useDecideCorrectionRequestMutation();
+  const decide = (body) => decideRequest({ correctionRequestId: correction.id, body }).unwrap();
+
+  return {
+    approve: () =>
+      runAction(() => decide({ status: 'approved' }), {
+        successMessage: t('timesheets.correction.statuses.approved'),
+      }),
+    async reject(reason) {
+      await decide({ status: 'rejected', decision_reason: reason });
+      showToast(t('timesheets.correction.statuses.rejected'));
+    },
+  };
+}
