@@ -37,7 +37,9 @@ export function toFormValues(times, plannedEnd, timeZone) {
 /** An untouched value keeps its instant: its seconds, and its side of a clock change. */
 function resolveInstant(date, time, original, timeZone) {
   const isUntouched =
-    original && toLocalDate(original, timeZone) === date && toLocalTime(original, timeZone) === time;
+    original &&
+    toLocalDate(original, timeZone) === date &&
+    toLocalTime(original, timeZone) === time;
   return isUntouched ? original : fromLocalDateTime(date, time, timeZone);
 }
 

@@ -91,7 +91,9 @@ def _resolve_shift_id(guard_id: UUID, payload: CorrectionPayload) -> UUID:
         own_entries = select(TimeEntry).filter_by(guard_id=guard_id)
         entry = get_row(TimeEntry, payload.time_entry_id, own_entries)
         check_entry_unlocked(entry)
-        _check_times(payload.check_in_at or entry.check_in_at, payload.check_out_at)
+        _check_times(
+            payload.check_in_at or entry.check_in_at, payload.check_out_at or entry.check_out_at
+        )
         return entry.shift_id
     if payload.shift_id and payload.check_in_at and payload.check_out_at:
         shift = get_field_shift(guard_id, payload.shift_id)

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 
 import { MAX_LENGTH, optionalText, requiredText } from '../../lib/validation';
+
 import { FormSheet } from './Form';
 import { TextField } from './textFields';
 import { useAppForm } from './useAppForm';

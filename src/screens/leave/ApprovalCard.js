@@ -5,6 +5,7 @@ import { Avatar, Banner, Button, Card, Pill, Row, Text } from '../../components'
 import { CardHeading } from '../../components/CardHeading';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
+
 import { APPEARANCE_BY_TYPE, TONE_BY_STATUS } from './appearance';
 import { DecisionNote } from './DecisionNote';
 import { useDescribeLeaveDates } from './useDescribeLeaveDates';
@@ -47,11 +48,13 @@ export function ApprovalCard({ request, onApprove, onReject }) {
         leading={<Avatar name={name} />}
         title={name}
         subtitle={isPending ? dates : joinDetails(typeLabel, dates)}
-        trailing={isPending ? (
-          <Pill tone={APPEARANCE_BY_TYPE[type].tone} label={typeLabel} />
-        ) : (
-          <Pill tone={TONE_BY_STATUS[status]} label={t(`leave.statuses.${status}`)} />
-        )}
+        trailing={
+          isPending ? (
+            <Pill tone={APPEARANCE_BY_TYPE[type].tone} label={typeLabel} />
+          ) : (
+            <Pill tone={TONE_BY_STATUS[status]} label={t(`leave.statuses.${status}`)} />
+          )
+        }
       />
       {request.reason ? <Text>{request.reason}</Text> : null}
       {request.affected_shifts.length > 0 && (

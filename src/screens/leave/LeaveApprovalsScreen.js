@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Screen, SegmentedControl, VirtualList } from '../../components';
 import { ReasonSheet } from '../../components/forms/ReasonSheet';
 import { joinDetails } from '../../lib/text';
+
 import { ApprovalCard } from './ApprovalCard';
 import { useDescribeLeaveDates } from './useDescribeLeaveDates';
 import { useLeaveApprovals } from './useLeaveApprovals';

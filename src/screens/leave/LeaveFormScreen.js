@@ -11,6 +11,7 @@ import {
   TextField,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+
 import { APPEARANCE_BY_TYPE } from './appearance';
 import { useDescribeLeaveDates } from './useDescribeLeaveDates';
 import { useLeaveForm } from './useLeaveForm';

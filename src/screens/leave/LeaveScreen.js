@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { CardHeading } from '../../components/CardHeading';
 import { useFormat } from '../../hooks/useFormat';
+
 import { APPEARANCE_BY_TYPE, TONE_BY_STATUS } from './appearance';
 import { DecisionNote } from './DecisionNote';
 import { useDescribeLeaveDates } from './useDescribeLeaveDates';
@@ -27,7 +28,12 @@ function OwnRequestCard({ request, onWithdraw }) {
         leading={<IconTile {...APPEARANCE_BY_TYPE[request.type]} />}
         title={t(`leave.types.${request.type}`)}
         subtitle={dates}
-        trailing={<Pill tone={TONE_BY_STATUS[request.status]} label={t(`leave.statuses.${request.status}`)} />}
+        trailing={
+          <Pill
+            tone={TONE_BY_STATUS[request.status]}
+            label={t(`leave.statuses.${request.status}`)}
+          />
+        }
       />
       {request.reason ? <Text>{request.reason}</Text> : null}
       <DecisionNote request={request} />

@@ -5,6 +5,7 @@ import { useConfirm, useRunAction } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getLeaveSection, sortLeaveRequests } from '../../lib/leave';
+
 import { useDescribeLeaveDates } from './useDescribeLeaveDates';
 
 export function useLeave() {

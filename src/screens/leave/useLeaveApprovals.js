@@ -7,6 +7,7 @@ import {
 } from '../../api/generated/endpoints';
 import { useRunAction, useToast } from '../../components';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+
 import { usePendingLeaveCount } from './usePendingLeaveCount';
 
 const ARGS_BY_SEGMENT = { pending: { status: 'pending' }, decided: { decided: true } };

@@ -4,6 +4,7 @@ import { object } from 'yup';
 import { useApprovePayPeriodMutation } from '../../api/generated/endpoints';
 import { Banner, FormSheet, useAppForm, useToast } from '../../components';
 import { requiredChoice } from '../../lib/validation';
+
 import { DateRangeFields } from './DateRangeFields';
 
 const schema = object({ from_date: requiredChoice(), to_date: requiredChoice() });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '../../components';
 import { ReasonSheet } from '../../components/forms/ReasonSheet';
+
 import { useCorrectionDecision } from './useCorrectionDecision';
 
 export function CorrectionActions({ correction }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Form, QueryState, Screen, SubmitButton, TextField } from '../../components';
+
 import { EntryTimeFields } from './EntryTimeFields';
 import { useCorrectionForm, useCorrectionSubject } from './useCorrectionForm';
 

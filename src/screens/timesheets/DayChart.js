@@ -5,6 +5,7 @@ import { Card, Icon, Row, Stack, Text } from '../../components';
 import { joinDetails } from '../../lib/text';
 import { useStyles } from '../../theme';
 import { APPEARANCE_BY_TYPE } from '../leave/appearance';
+
 import { createStyles } from './DayChart.styles';
 import { useTimesheetFormat } from './useTimesheetFormat';
 

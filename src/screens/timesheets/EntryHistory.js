@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, IconTile, Section, Text } from '../../components';
+import { CardHeading } from '../../components/CardHeading';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
-import { CardHeading } from '../../components/CardHeading';
+
 import { CorrectionActions } from './CorrectionActions';
 import { RequestedChanges, TimeChanges } from './TimeChanges';
 
@@ -62,7 +63,11 @@ export function EntryHistory({ record }) {
   return (
     <Section title={t('timesheets.detail.history')}>
       {events.map(({ id, edit, correction }) =>
-        edit ? <EditCard key={id} edit={edit} /> : <CorrectionCard key={id} correction={correction} />,
+        edit ? (
+          <EditCard key={id} edit={edit} />
+        ) : (
+          <CorrectionCard key={id} correction={correction} />
+        ),
       )}
     </Section>
   );

@@ -8,7 +8,8 @@ export function EntryPills({ entry }) {
   const isCounted = entry.state === 'counted';
   const flags = entry.needs_review ? entry.flags : [];
   // The overdue flag already says what these two states would.
-  const isStateImplied = entry.state !== 'correction_pending' && flags.includes('check_out_overdue');
+  const isStateImplied =
+    entry.state !== 'correction_pending' && flags.includes('check_out_overdue');
   if (isCounted && flags.length === 0 && !entry.edited_by) {
     return null;
   }

@@ -12,6 +12,7 @@ import {
   TimeField,
 } from '../../components';
 import { CardHeading } from '../../components/CardHeading';
+
 import { useTimesheetFormat } from './useTimesheetFormat';
 
 /** Names the shift, then asks for its check-in and check-out. */

@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../components';
 import { joinDetails } from '../../lib/text';
+
 import { DayChart } from './DayChart';
 import { EntryPills } from './EntryPills';
 import { ExportSheet } from './ExportSheet';

@@ -13,11 +13,12 @@ import {
   Text,
   VirtualList,
 } from '../../components';
+import { CardHeading } from '../../components/CardHeading';
 import { ReasonSheet } from '../../components/forms/ReasonSheet';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
+
 import { ApprovePeriodSheet } from './ApprovePeriodSheet';
-import { CardHeading } from '../../components/CardHeading';
 import { usePayPeriods } from './usePayPeriods';
 
 function PeriodCard({ period, onReopen }) {
@@ -30,10 +31,17 @@ function PeriodCard({ period, onReopen }) {
   return (
     <Card>
       <CardHeading
-        leading={<IconTile icon={isLocked ? 'lock-closed-outline' : 'lock-open-outline'} tone={tone} />}
+        leading={
+          <IconTile icon={isLocked ? 'lock-closed-outline' : 'lock-open-outline'} tone={tone} />
+        }
         title={dates}
         subtitle={joinDetails(period.approved_by_name, formatRelativeDate(period.approved_at))}
-        trailing={<Pill tone={tone} label={isLocked ? t('timesheets.periods.isLocked') : t('timesheets.periods.isReopened')} />}
+        trailing={
+          <Pill
+            tone={tone}
+            label={isLocked ? t('timesheets.periods.isLocked') : t('timesheets.periods.isReopened')}
+          />
+        }
       />
       {isLocked ? (
         <Button

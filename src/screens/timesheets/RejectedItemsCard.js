@@ -2,9 +2,10 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Button, Card, Divider, IconButton, Row, Stack, Text } from '../../components';
+import { CardHeading } from '../../components/CardHeading';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
-import { CardHeading } from '../../components/CardHeading';
+
 import { useRejectedItemActions } from './useRejectedItemActions';
 
 const COLLAPSED_ITEM_COUNT = 5;

@@ -9,6 +9,7 @@ import {
   VirtualList,
 } from '../../components';
 import { joinDetails } from '../../lib/text';
+
 import { RejectedItemsCard } from './RejectedItemsCard';
 import { FlaggedEntryCard, PendingCorrectionCard } from './reviewCards';
 import { useReviewQueue } from './useReviewQueue';
@@ -57,7 +58,8 @@ export function ReviewQueueScreen({ route }) {
             items={items}
             renderItem={renderCard}
             header={
-              !canDecide && items.length > 0 && <Banner message={t('timesheets.review.adminOnly')} />
+              !canDecide &&
+              items.length > 0 && <Banner message={t('timesheets.review.adminOnly')} />
             }
             empty={
               <EmptyState

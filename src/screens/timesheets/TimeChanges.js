@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Stack } from '../../components';
 import { getChangedTimes, NO_TIMES } from '../../lib/entryTimes';
+
 import { useTimesheetFormat } from './useTimesheetFormat';
 import { ValueRow } from './ValueRow';
 

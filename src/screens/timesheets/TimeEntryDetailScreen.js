@@ -11,8 +11,9 @@ import {
   Screen,
   Stack,
 } from '../../components';
-import { useCompany } from '../../hooks/useCompany';
 import { CardHeading } from '../../components/CardHeading';
+import { useCompany } from '../../hooks/useCompany';
+
 import { EntryFlags, EntryPositions } from './EntryEvidence';
 import { CorrectionCard, EntryHistory } from './EntryHistory';
 import { canAcceptEntry, useAcceptEntry } from './useAcceptEntry';
@@ -98,7 +99,9 @@ export function TimeEntryDetailScreen({ navigation, route }) {
   function renderFooter(record) {
     if (canRequestCorrection) {
       const openForm = () => navigation.navigate('CorrectionForm', { timeEntryId });
-      return <Button variant="secondary" label={t('timesheets.correction.title')} onPress={openForm} />;
+      return (
+        <Button variant="secondary" label={t('timesheets.correction.title')} onPress={openForm} />
+      );
     }
     if (canEdit || (isAdmin && canAcceptEntry(record))) {
       const openForm = () => navigation.navigate('TimeEntryForm', { entry: record });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Form, Screen, SubmitButton, TextField } from '../../components';
+
 import { BreakFields, EntryTimeFields } from './EntryTimeFields';
 import { useTimeEntryForm } from './useTimeEntryForm';
 

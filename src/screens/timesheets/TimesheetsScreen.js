@@ -11,6 +11,7 @@ import {
   SegmentedControl,
   VirtualList,
 } from '../../components';
+
 import { ApprovePeriodSheet } from './ApprovePeriodSheet';
 import { ExportSheet } from './ExportSheet';
 import { TotalsRow } from './TotalsRow';

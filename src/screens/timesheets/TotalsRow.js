@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListItem, Pill, Row, Stack, Text } from '../../components';
+
 import { useTimesheetFormat } from './useTimesheetFormat';
 
 /** The week of a guard or of a site. Further props go to ListItem. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Row, StatTile } from '../../components';
+
 import { useTimesheetFormat } from './useTimesheetFormat';
 
 /** The hours of a week, and whether they are final. */

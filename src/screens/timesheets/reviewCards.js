@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Button, Card, Icon, Pill, Row, Text, Touchable } from '../../components';
-import { joinDetails } from '../../lib/text';
 import { CardHeading } from '../../components/CardHeading';
+import { joinDetails } from '../../lib/text';
+
 import { CorrectionActions } from './CorrectionActions';
 import { EntryPills } from './EntryPills';
 import { RequestedChanges } from './TimeChanges';

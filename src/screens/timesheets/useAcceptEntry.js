@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAcceptTimeEntryMutation } from '../../api/generated/endpoints';
 import { useConfirm, useRunAction } from '../../components';
 import { getMinutesBetween } from '../../lib/time';
+
 import { useTimesheetFormat } from './useTimesheetFormat';
 
 /** An overdue entry without a check-out can only be closed, and a correction only be decided. */

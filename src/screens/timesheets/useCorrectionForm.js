@@ -8,6 +8,7 @@ import { useOutbox } from '../../hooks/useOutbox';
 import { useServices } from '../../hooks/useServices';
 import { getPlannedShift } from '../../lib/entryTimes';
 import { toTimestamp } from '../../lib/time';
+
 import { useEntryTimesForm } from './useEntryTimesForm';
 
 /**

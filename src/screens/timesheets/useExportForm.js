@@ -5,6 +5,7 @@ import { object, string } from 'yup';
 import { useAppForm } from '../../components';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { requiredChoice } from '../../lib/validation';
+
 import { useShareTimesheet } from './useShareTimesheet';
 
 const schema = object({

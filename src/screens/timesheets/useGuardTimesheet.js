@@ -4,6 +4,7 @@ import { useGetGuardTimesheetQuery } from '../../api/generated/endpoints';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useOutbox } from '../../hooks/useOutbox';
 import { toEpochMs } from '../../lib/time';
+
 import { useWeek } from './useWeek';
 
 const getRowStart = (row) => toEpochMs(row.entry?.check_in_at ?? row.missedShift.start_at);

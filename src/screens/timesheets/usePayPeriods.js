@@ -6,6 +6,7 @@ import { useToast } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { addDaysToDate, DAYS_PER_WEEK } from '../../lib/time';
+
 import { useWeek } from './useWeek';
 
 export function usePayPeriods() {

@@ -7,6 +7,7 @@ import {
 } from '../../api/generated/endpoints';
 import { useToast } from '../../components';
 import { getPlannedShift } from '../../lib/entryTimes';
+
 import { useEntryTimesForm } from './useEntryTimesForm';
 
 /** Edits `entry` or, without one, creates the entry of `shift`. */

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useGetTimesheetOverviewQuery } from '../../api/generated/endpoints';
 import { matchesSearch } from '../../lib/text';
+
 import { useWeek } from './useWeek';
 
 const MAX_ROWS_WITHOUT_SEARCH = 12;
@@ -26,7 +27,13 @@ export function useTimesheets() {
     searchText,
     setSearchText,
     rows: allRows.filter((row) =>
-      matchesSearch(searchText, row.guard_name, row.employee_number, row.site_name, row.client_name),
+      matchesSearch(
+        searchText,
+        row.guard_name,
+        row.employee_number,
+        row.site_name,
+        row.client_name,
+      ),
     ),
     canApprove: week.offset < 0 && overview?.is_locked === false && allRows.length > 0,
     openSheet,
