@@ -1,1 +1,7 @@
-export const alertsScreens = {};
+import { AlarmStatusScreen } from './alarm/AlarmStatusScreen';
+import { AlertDetailScreen } from './AlertDetailScreen';
+
+export const alertsScreens = {
+  AlarmStatus: { component: AlarmStatusScreen, roles: ['guard'] },
+  AlertDetail: { component: AlertDetailScreen, roles: ['admin', 'supervisor'] },
+};

@@ -1,0 +1,9 @@
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormat } from '../../hooks/useFormat';
+import { SECOND_MS } from '../../lib/time';
+
+/** The age of `instant`, for use inside a Text. Its ticking renders no parent again. */
+export function AgeText({ instant }) {
+  const { formatAge } = useFormat();
+  return formatAge(instant, useCurrentTime(5 * SECOND_MS));
+}
