@@ -34,6 +34,7 @@ export const TAGS_BY_EVENT = {
   'tour:changed': ['tour-runs', 'scans', 'live-ops', 'coverage', 'offline-snapshot'],
   'alert:new': ['alerts', 'live-ops'],
   'alert:changed': ['alerts', 'live-ops', 'offline-snapshot'],
+  'timer:changed': ['offline-snapshot'],
   'incident:changed': ['incidents', 'coverage'],
   'instruction:changed': ['instructions', 'offline-snapshot'],
   'document:changed': ['documents'],

@@ -35,13 +35,6 @@ export function getWelfareDueTime({ snapshot, entry, items }) {
   );
 }
 
-function isStartOfRoute({ type, payload }, route) {
-  return (
-    type === 'tour_start' &&
-    (payload.route_id === route.id || payload.route_revision_id === route.revision_id)
-  );
-}
-
 /**
  * Returns the site's routes that have a tour frequency, as `{route, dueTime}`, the earliest first.
  *
@@ -55,7 +48,7 @@ export function listDueTours({ snapshot, entry, items }) {
       const timer = snapshot.alerts.timers.find((candidate) => candidate.route_id === route.id);
       const dueTime = computeDueTime(
         timer?.started_at ?? entry.check_in_at,
-        items.filter((item) => isStartOfRoute(item, route)),
+        items.filter(({ type, payload }) => type === 'tour_start' && payload.route_id === route.id),
         route.tour_interval_min,
       );
       return { route, dueTime };

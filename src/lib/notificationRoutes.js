@@ -12,7 +12,6 @@ const GUARD_ROUTES = {
   time_entry_id: toTimeEntry,
   time_records: () => ['MyTimesheet'],
   licence_id: () => ['Licences'],
-  alarms: () => ['AlarmStatus'],
   shift_id: (subject) => ['ShiftDetail', { shiftId: subject.shift_id }],
   site_id: (subject) => ['SiteInstructions', { siteId: subject.site_id }],
   shifts: () => ['MyShifts'],

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { FloatingInsetContext } from '../components';
 import { useCompany } from '../hooks/useCompany';
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { FloatingAlarmButton } from '../screens/alerts/FloatingAlarmButton';
 import { useTheme } from '../theme';
 
 import { SCREENS } from './screens';
@@ -10,6 +11,15 @@ import { TabBar } from './TabBar';
 import { TABS_BY_ROLE } from './tabs';
 
 const Tab = createBottomTabNavigator();
+
+function addAlarmButton({ children }) {
+  return (
+    <>
+      {children}
+      <FloatingAlarmButton />
+    </>
+  );
+}
 
 /** The root of the signed-in stack: the role's tabs, or Company setup for a new company's admin. */
 export function RoleTabs(screenProps) {
@@ -28,6 +38,7 @@ export function RoleTabs(screenProps) {
     <FloatingInsetContext value={role === 'guard' ? size.floatingButtonInset : 0}>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={role === 'guard' ? addAlarmButton : undefined}
         tabBar={(tabBarProps) => <TabBar {...tabBarProps} tabs={tabs} />}
       >
         {tabs.map(({ name }) => (

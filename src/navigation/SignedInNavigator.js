@@ -7,6 +7,7 @@ import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useRuntime } from '../hooks/useRuntime';
 import { UserSessionContext } from '../hooks/useUserSession';
 import { startUserSession } from '../runtime/startUserSession';
+import { AlarmCountdownProvider } from '../screens/alerts/alarm/AlarmCountdownProvider';
 import { ConnectionBanner } from '../screens/outbox/ConnectionBanner';
 
 import { AccountLoading } from './AccountLoading';
@@ -45,14 +46,14 @@ export function SignedInNavigator({ userId }) {
   return (
     <UserSessionContext value={session}>
       <ScreenBannerContext value={BANNER}>
-        <AppStack
+        <AlarmCountdownProvider><AppStack
           key={role}
           initialRouteName={TABS_ROUTE}
           extraScreens={ROOT_SCREENS}
           includesScreen={(name, screen) => screen.roles.includes(role) && !isTab(role, name)}
         >
           <RoleLayers />
-        </AppStack>
+        </AppStack></AlarmCountdownProvider>
       </ScreenBannerContext>
     </UserSessionContext>
   );

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.alerts import check_in, scan_checkpoint
+from tests.support.field import check_in, scan_checkpoint
 from tests.support.clock import START_TIME
 from tests.support.databases import record_queries
 

@@ -1,6 +1,6 @@
 from sqlalchemy import select
 
-from tests.support.alerts import check_in
+from tests.support.field import check_in
 from tests.support.http import list_events
 from watchpost.core.rows import list_rows
 from watchpost.operations.models import LivePosition

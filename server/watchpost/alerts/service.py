@@ -60,7 +60,7 @@ def record_tour_start(tour: TourRun, started_at: datetime) -> None:
 def record_scan(tour: TourRun, scan: Scan, scanned_at: datetime, *, is_on_time: bool) -> None:
     """`is_on_time` says that the gap before `scan` was within the route's maximum."""
     if not is_on_time:
-        alert = _build_skip_alert(tour, scan.checkpoint_index, scan.checkpoint_id, scanned_at)
+        alert = build_skip_alert(tour, scan.checkpoint_index, scan.checkpoint_id, scanned_at)
         alert.skip_cause, alert.done_late_at = SkipCause.OVERDUE, scanned_at
         mark_done_late(raise_alert(alert), scanned_at)
     elif early_alert := find_alert(_get_skip_key(tour, scan.checkpoint_index)):
@@ -86,7 +86,7 @@ def raise_skipped_checkpoint(
     reason: str | None = None,
 ) -> None:
     """If the checkpoint is already overdue, its alert takes `cause` and `reason` instead."""
-    new_alert = _build_skip_alert(tour, checkpoint_index, checkpoint_id, occurred_at)
+    new_alert = build_skip_alert(tour, checkpoint_index, checkpoint_id, occurred_at)
     new_alert.skip_cause, new_alert.skip_reason = cause, reason
     alert = raise_alert(new_alert)
     if alert is not new_alert and cause != SkipCause.OVERDUE:
@@ -113,7 +113,7 @@ def _get_skip_key(tour: TourRun, checkpoint_index: int) -> str:
     return f"{AlertType.SKIPPED_CHECKPOINT}:{tour.id}:{checkpoint_index}"
 
 
-def _build_skip_alert(
+def build_skip_alert(
     tour: TourRun, checkpoint_index: int, checkpoint_id: UUID, occurred_at: datetime
 ) -> Alert:
     return Alert(

@@ -2,10 +2,10 @@ import { useStyles } from '../../theme';
 
 import { AlarmButton } from './AlarmButton';
 
-/** Floats at the right, `tabBarHeight` points above the bottom of its parent. */
-export function FloatingAlarmButton({ tabBarHeight }) {
+/** Floats in the bottom right corner of a guard's tab. */
+export function FloatingAlarmButton() {
   const styles = useStyles(createStyles);
-  return <AlarmButton style={[styles.button, { bottom: tabBarHeight }]} />;
+  return <AlarmButton style={styles.button} />;
 }
 
 const createStyles = ({ radius, shadows, spacing }) => ({
@@ -13,7 +13,7 @@ const createStyles = ({ radius, shadows, spacing }) => ({
     ...shadows.alarm,
     position: 'absolute',
     right: spacing.lg,
-    marginBottom: spacing.md,
+    bottom: spacing.md,
     borderRadius: radius.pill,
   },
 });

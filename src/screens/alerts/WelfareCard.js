@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, IconTile, ListCard, ListItem, Row, Stack, Text, useRunAction } from '../../components';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormat } from '../../hooks/useFormat';
-import { useOutbox } from '../../hooks/useOutbox';
+import { useRecordFieldItem } from '../../hooks/useRecordFieldItem';
 import { useServices } from '../../hooks/useServices';
 import { WELFARE_GRACE_MS } from '../../lib/alertTimers';
-import { SECOND_MS, toTimestamp } from '../../lib/time';
+import { SECOND_MS } from '../../lib/time';
 
 import { useDutyTimers } from './useDutyTimers';
 
 function ConfirmButton(buttonProps) {
   const { t } = useTranslation();
-  const { clock, haptics } = useServices();
-  const { append } = useOutbox();
+  const { haptics } = useServices();
+  const recordItem = useRecordFieldItem();
   const runAction = useRunAction();
 
   async function queueConfirmation() {
-    const payload = { occurred_at: toTimestamp(clock.getTime()) };
-    await append({ type: 'welfare_confirmation', payload });
+    await recordItem('welfare_confirmation');
     haptics.vibrate('success');
   }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Button, ListItem, Pill } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
+import { toLocalDate } from '../../lib/time';
 import { AgeText } from '../alerts/AgeText';
 import { AlertItem } from '../alerts/AlertItem';
 import { getAlertTitle, getSiteLabel } from '../alerts/alertPresentation';
@@ -79,17 +80,16 @@ function ActiveTourRow({ item: tour }) {
 }
 
 function ScanRow({ item: scan }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTime, formatDateTime, formatRelativeDate } = useFormat();
-  const isToday = formatRelativeDate(scan.scanned_at) === t('common.today');
+  const { formatTime, formatDate, getToday, timeZone } = useFormat();
+  const isToday = toLocalDate(scan.scanned_at, timeZone) === getToday();
   return (
     <ListItem
       icon={scan.method === 'qr' ? 'qr-code-outline' : 'radio-outline'}
       tone="success"
       title={scan.checkpoint_name}
       subtitle={joinDetails(scan.guard_name, scan.site_name)}
-      value={isToday ? formatTime(scan.scanned_at) : formatDateTime(scan.scanned_at)}
+      value={isToday ? formatTime(scan.scanned_at) : formatDate(scan.scanned_at)}
       hasChevron={false}
       onPress={() => navigation.navigate('TourDetail', { tourRunId: scan.tour_run_id })}
     >

@@ -1,25 +1,34 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Banner } from '../../../components';
 import { useConnection } from '../../../hooks/useConnection';
-import { usePermission } from '../../../hooks/usePermission';
+import { useForegroundValue } from '../../../hooks/useForegroundValue';
+import { useServices } from '../../../hooks/useServices';
 
 /** Says whether the supervisors get the guard's position. */
 export function PositionBanner() {
   const { t } = useTranslation();
+  const { location, linking } = useServices();
   const { isLive } = useConnection();
-  const permission = usePermission('location');
+  const permission = useForegroundValue(location.getPermission);
+  const [isJustGranted, setIsJustGranted] = useState(false);
   const hasPosition = useSelector((state) => state.position.position !== null);
 
-  if (permission.status && permission.status !== 'granted') {
+  async function requestPermission() {
+    if (permission === 'denied') await linking.openSettings();
+    else setIsJustGranted((await location.requestPermission()) === 'granted');
+  }
+
+  if (permission && permission !== 'granted' && !isJustGranted) {
     return (
       <Banner
         tone="warning"
         icon="location-outline"
         message={t('alerts.position.off')}
         detail={t('alerts.position.offHint')}
-        onPress={permission.ask}
+        onPress={requestPermission}
       />
     );
   }

@@ -41,9 +41,9 @@ export function useAlarmHold() {
   const confirm = useConfirm();
   const showToast = useToast();
   const openRoute = useOpenRoute();
-  const raiseAlarm = useRaiseAlarm();
   const { alarmId } = useOpenAlarm();
   const [isHolding, setIsHolding] = useState(false);
+  const raiseAlarm = useRaiseAlarm(isHolding);
   const hasRaisedRef = useRef(false);
 
   useCountdown(isHolding, () => {

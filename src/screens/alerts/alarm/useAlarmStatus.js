@@ -5,9 +5,9 @@ import { useConfirm, useRunAction } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useOfflineSnapshot } from '../../../hooks/useOfflineSnapshot';
 import { useOutbox } from '../../../hooks/useOutbox';
-import { useServices } from '../../../hooks/useServices';
+import { useRecordFieldItem } from '../../../hooks/useRecordFieldItem';
 import { getAlarmStage } from '../../../lib/alarmStage';
-import { SECOND_MS, toEpochMs, toTimestamp } from '../../../lib/time';
+import { SECOND_MS, toEpochMs } from '../../../lib/time';
 
 const POLLING_INTERVAL_MS = 3 * SECOND_MS;
 const CALL_PROMPT_DELAY_MS = 30 * SECOND_MS;
@@ -31,11 +31,11 @@ function getFalseAlarmState(alarmId, alarm, items) {
 
 export function useAlarmStatus(alarmId) {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const recordItem = useRecordFieldItem();
   const confirm = useConfirm();
   const runAction = useRunAction();
   const currentTime = useCurrentTime(SECOND_MS);
-  const { items, append } = useOutbox();
+  const { items } = useOutbox();
   const { data: snapshot } = useOfflineSnapshot();
   const item = items.find(({ id }) => id === alarmId);
   const alarm = useServerAlarm(alarmId, item, snapshot);
@@ -52,9 +52,7 @@ export function useAlarmStatus(alarmId) {
       message: t('alerts.falseAlarm.confirmMessage'),
       confirmLabel: t('alerts.falseAlarm.confirm'),
     });
-    if (!isConfirmed) return;
-    const payload = { alert_id: alarmId, occurred_at: toTimestamp(clock.getTime()) };
-    await runAction(() => append({ type: 'false_alarm', payload }));
+    if (isConfirmed) await runAction(() => recordItem('false_alarm', { alert_id: alarmId }));
   }
 
   return {
