@@ -1,5 +1,7 @@
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { GuardAlertLayer } from '../screens/alerts/GuardAlertLayer';
 import { useSystemNotifications } from '../screens/notifications/useSystemNotifications';
+import { PlannerLayer } from '../screens/operations/PlannerLayer';
 import { OnDutyTasks } from '../screens/shifts/OnDutyTasks';
 
 import { useLanguageSync } from './useLanguageSync';
@@ -9,5 +11,13 @@ export function RoleLayers() {
   const { role } = useCurrentUser();
   useLanguageSync();
   useSystemNotifications();
-  return role === 'guard' && <OnDutyTasks />;
+
+  if (role === 'client') return null;
+  if (role !== 'guard') return <PlannerLayer />;
+  return (
+    <>
+      <OnDutyTasks />
+      <GuardAlertLayer />
+    </>
+  );
 }
