@@ -15,7 +15,11 @@ export async function addGuardOnDuty(company, siteFields) {
   const guard = await company.addUser('guard', { phone: '+49 40 123456' });
   const site = await company.addSite(siteFields);
   const route = await company.addRoute(site);
-  const shift = await company.addShift({ site_id: site.id, route_id: route.id, guard_id: guard.id });
+  const shift = await company.addShift({
+    site_id: site.id,
+    route_id: route.id,
+    guard_id: guard.id,
+  });
   await syncItem(guard, 'check_in', { shift_id: shift.id, lat: site.lat, lng: site.lng });
   return { guard, route, shift };
 }

@@ -46,14 +46,16 @@ export function SignedInNavigator({ userId }) {
   return (
     <UserSessionContext value={session}>
       <ScreenBannerContext value={BANNER}>
-        <AlarmCountdownProvider><AppStack
-          key={role}
-          initialRouteName={TABS_ROUTE}
-          extraScreens={ROOT_SCREENS}
-          includesScreen={(name, screen) => screen.roles.includes(role) && !isTab(role, name)}
-        >
-          <RoleLayers />
-        </AppStack></AlarmCountdownProvider>
+        <AlarmCountdownProvider>
+          <AppStack
+            key={role}
+            initialRouteName={TABS_ROUTE}
+            extraScreens={ROOT_SCREENS}
+            includesScreen={(name, screen) => screen.roles.includes(role) && !isTab(role, name)}
+          >
+            <RoleLayers />
+          </AppStack>
+        </AlarmCountdownProvider>
       </ScreenBannerContext>
     </UserSessionContext>
   );

@@ -4,9 +4,9 @@ from uuid import uuid4
 import pytest
 
 from tests.support.alerts import get_only_alert
-from tests.support.field import check_in
 from tests.support.clock import START_TIME
 from tests.support.companies import SITE_POSITION
+from tests.support.field import check_in
 from tests.support.http import get_error, list_events, run_concurrently
 
 

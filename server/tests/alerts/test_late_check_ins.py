@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from tests.support.alerts import get_only_alert
-from tests.support.field import check_in
 from tests.support.clock import START_TIME
+from tests.support.field import check_in
 from tests.support.http import run_concurrently
 
 

@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from tests.support.alerts import get_only_alert
-from tests.support.field import check_in, scan_checkpoint
 from tests.support.clock import START_TIME
+from tests.support.field import check_in, scan_checkpoint
 
 
 @pytest.fixture(autouse=True)

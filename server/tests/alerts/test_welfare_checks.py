@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 
 from tests.support.alerts import get_only_alert
-from tests.support.field import check_in, scan_checkpoint
 from tests.support.clock import START_TIME
 from tests.support.companies import SITE_POSITION
+from tests.support.field import check_in, scan_checkpoint
 
 
 def set_welfare_interval(company, minutes):

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.field import check_in, scan_checkpoint
 from tests.support.clock import START_TIME
 from tests.support.databases import record_queries
+from tests.support.field import check_in, scan_checkpoint
 
 
 def get_live_ops(company):

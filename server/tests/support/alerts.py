@@ -1,7 +1,6 @@
 from collections import Counter
 
 
-
 class PushLog:
     """Hands out each push once, so that a scenario accounts for all of them."""
 

@@ -2,7 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetAlertQuery } from '../../api/generated/endpoints';
-import { Banner, Button, Card, Pill, QueryState, Row, Screen, Section, Skeleton, Stack, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  Pill,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
 import { SECOND_MS } from '../../lib/time';
@@ -33,7 +45,9 @@ function AlertSummary({ alert }) {
           {joinDetails(getSiteLabel(t, alert), formatDateTime(alert.occurred_at))}
         </Text>
       </Stack>
-      {followUp && <Banner tone={alert.false_alarm_at ? 'warning' : 'success'} message={followUp} />}
+      {followUp && (
+        <Banner tone={alert.false_alarm_at ? 'warning' : 'success'} message={followUp} />
+      )}
     </>
   );
 }

@@ -32,7 +32,12 @@ export function AlertNoteSheet({ alert, shouldClose, onClose }) {
       submitLabel={shouldClose ? t('alerts.note.saveAndClose') : t('common.save')}
       onClose={onClose}
     >
-      <TextField name="note" label={t('alerts.note.label')} hint={t('alerts.note.hint')} multiline />
+      <TextField
+        name="note"
+        label={t('alerts.note.label')}
+        hint={t('alerts.note.hint')}
+        multiline
+      />
     </FormSheet>
   );
 }

@@ -19,7 +19,13 @@ export function GuardContactButtons({ guard }) {
         label={t('alerts.messagePerson', { name })}
         onPress={() => navigation.navigate('Conversation', { userId: guard.id })}
       />
-      <CallButton variant="secondary" size="small" isIconOnly name={name} phoneNumber={guard.phone} />
+      <CallButton
+        variant="secondary"
+        size="small"
+        isIconOnly
+        name={name}
+        phoneNumber={guard.phone}
+      />
     </Row>
   );
 }

@@ -1,6 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, IconTile, ListCard, ListItem, Row, Stack, Text, useRunAction } from '../../components';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListCard,
+  ListItem,
+  Row,
+  Stack,
+  Text,
+  useRunAction,
+} from '../../components';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordFieldItem } from '../../hooks/useRecordFieldItem';
@@ -31,7 +41,7 @@ function ConfirmButton(buttonProps) {
 }
 
 /** Renders nothing unless the guard is checked in at a site with welfare checks. */
-export function WelfareCard() {
+export function WelfareCard({ isShownOnlyWhenDue = false }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const currentTime = useCurrentTime(5 * SECOND_MS);
@@ -39,6 +49,7 @@ export function WelfareCard() {
   if (dueTime === null) return null;
 
   if (currentTime < dueTime) {
+    if (isShownOnlyWhenDue) return null;
     return (
       <ListCard>
         <ListItem

@@ -75,7 +75,10 @@ function UnattendedShiftRow({ item: shift }) {
 function ActiveTourRow({ item: tour }) {
   const navigation = useNavigation();
   return (
-    <TourRow tour={tour} onPress={() => navigation.navigate('TourDetail', { tourRunId: tour.id })} />
+    <TourRow
+      tour={tour}
+      onPress={() => navigation.navigate('TourDetail', { tourRunId: tour.id })}
+    />
   );
 }
 
@@ -126,7 +129,13 @@ const ROW_BY_SECTION = {
 };
 
 /** One row of `createFeedRows`. */
-export const FeedRow = memo(function FeedRow({ section, item, totalCount, onExpand, onGuardPress }) {
+export const FeedRow = memo(function FeedRow({
+  section,
+  item,
+  totalCount,
+  onExpand,
+  onGuardPress,
+}) {
   const { t } = useTranslation();
   if (!item) {
     return (

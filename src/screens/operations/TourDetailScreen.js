@@ -1,7 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetTourRunQuery, useListAlertsQuery } from '../../api/generated/endpoints';
-import { ListCard, Pill, QueryState, Row, Screen, Section, Stack, StatTile, Text } from '../../components';
+import {
+  ListCard,
+  Pill,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  StatTile,
+  Text,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
 import { getMinutesBetween } from '../../lib/time';

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListItem, QueryState, Screen, Stack, Text, VirtualList } from '../../components';
+import {
+  EmptyState,
+  ListItem,
+  QueryState,
+  Screen,
+  Stack,
+  Text,
+  VirtualList,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { joinDetails } from '../../lib/text';

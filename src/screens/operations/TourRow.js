@@ -19,7 +19,9 @@ export function TourRow({ tour, onPress }) {
       leading={<Avatar name={tour.guard_name} />}
       title={tour.route_name}
       subtitle={joinDetails(tour.guard_name, tour.site_name)}
-      trailing={<Text variant="headline" weight="bold">{`${progress.position} / ${progress.total}`}</Text>}
+      trailing={
+        <Text variant="headline" weight="bold">{`${progress.position} / ${progress.total}`}</Text>
+      }
       onPress={onPress}
     >
       <Stack gap="sm">

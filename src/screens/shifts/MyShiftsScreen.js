@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListCard, QueryState, Screen, Section, Skeleton } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { NextTourCard } from '../alerts/NextTourCard';
+import { WelfareCard } from '../alerts/WelfareCard';
 import { NotificationBell } from '../notifications/NotificationBell';
 
 import { HeroCard } from './HeroCard';
@@ -28,6 +30,8 @@ export function MyShiftsScreen() {
             {nextAction && (
               <HeroCard nextAction={nextAction} duty={duty} currentTime={currentTime} />
             )}
+            <WelfareCard />
+            <NextTourCard />
             {!nextAction && weeks.length === 0 && (
               <EmptyState
                 icon="calendar-outline"

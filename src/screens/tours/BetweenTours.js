@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ListCard, Section } from '../../components';
 import { listSiteRoutes } from '../../lib/duty';
+import { NextTourCard } from '../alerts/NextTourCard';
 
 import { RouteItem } from './RouteItem';
 import { StepList } from './StepList';
@@ -27,6 +28,7 @@ export function BetweenTours({ duty: { shift, snapshot }, finishedTour }) {
   return (
     <>
       {finishedTour && <TourSummary tour={finishedTour} />}
+      <NextTourCard />
       {routes.length > 0 && (
         <Section title={finishedTour ? t('tours.startAnother') : t('tours.chooseRoute')}>
           <ListCard>

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, QueryState, Row, Screen, Skeleton } from '../../components';
 import { useOfflineSnapshot } from '../../hooks/useOfflineSnapshot';
+import { AlarmButton } from '../alerts/AlarmButton';
+import { WelfareCard } from '../alerts/WelfareCard';
 import { SharingNotice } from '../shifts/SharingNotice';
 
 import { ActiveTour } from './ActiveTour';
@@ -38,6 +40,7 @@ export function TourScreen({ navigation }) {
           label={t('tours.reportIncident')}
           onPress={reportIncident}
         />
+        <AlarmButton flex />
       </Row>
     </>
   );
@@ -59,6 +62,7 @@ export function TourScreen({ navigation }) {
       footer={footer}
       onRefresh={query.refetch}
     >
+      <WelfareCard isShownOnlyWhenDue />
       <QueryState query={query} skeleton={<Skeleton hasHero rowCount={4} />}>
         {() =>
           tour ? (

@@ -11,6 +11,7 @@ import {
   SegmentedControl,
 } from '../../../components';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { AlertList } from '../../alerts/AlertList';
 
 import { FilterSheet } from './FilterSheet';
 import { IncidentList } from './IncidentList';
@@ -81,7 +82,9 @@ export function PlannerIncidents() {
           ))}
         </FilterChipRow>
       )}
-      {kind === 'alarms' ? null : (
+      {kind === 'alarms' ? (
+        <AlertList filters={filters} />
+      ) : (
         <QueryState query={query}>
           {({ items }) => (
             <IncidentList
