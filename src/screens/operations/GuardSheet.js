@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListCard, ListItem, Pill, Row, Sheet } from '../../components';
+import { Button, IconTile, ListCard, ListItem, Pill, Row, Sheet } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { listLocatedGuards } from '../../lib/liveOps';
 import { AgeText } from '../alerts/AgeText';
@@ -82,7 +82,12 @@ export function GuardSheet({ guardId, onClose }) {
         )}
         <PositionItem position={guard.position} />
         {tour && (
-          <TourRow tour={tour} onPress={() => openScreen('TourDetail', { tourRunId: tour.id })} />
+          <TourRow
+            tour={tour}
+            leading={<IconTile icon="walk-outline" tone="accent" />}
+            subtitle={null}
+            onPress={() => openScreen('TourDetail', { tourRunId: tour.id })}
+          />
         )}
       </ListCard>
     </Sheet>

@@ -7,7 +7,8 @@ import { getTourSegments } from '../../lib/liveOps';
 import { joinDetails } from '../../lib/text';
 import { SECOND_MS, toEpochMs } from '../../lib/time';
 
-export function TourRow({ tour, onPress }) {
+/** An active tour. Further props go to the ListItem. */
+export function TourRow({ tour, ...itemProps }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const isOverdue = useCurrentTime(5 * SECOND_MS) > toEpochMs(tour.deadline_at);
@@ -22,7 +23,7 @@ export function TourRow({ tour, onPress }) {
       trailing={
         <Text variant="headline" weight="bold">{`${progress.position} / ${progress.total}`}</Text>
       }
-      onPress={onPress}
+      {...itemProps}
     >
       <Stack gap="sm">
         <Text variant="caption" weight="semibold" color={isOverdue ? 'danger' : 'primary'}>

@@ -14,7 +14,7 @@ const GuardPin = memo(function GuardPin({ name, isAlarm, recordedAt }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   return (
-    <Stack gap="none" align="center" style={styles.pin}>
+    <Stack gap="none" align="center">
       <MapPin name={name} isAlarm={isAlarm} />
       <Text variant="micro" maxFontSizeMultiplier={1} style={styles.age}>
         {recordedAt ? <AgeText instant={recordedAt} /> : t('operations.map.noPosition')}
@@ -49,10 +49,9 @@ export function useMapMarkers(onGuardPress) {
   return [...scanMarkers, ...guardMarkers];
 }
 
-const createStyles = ({ colors, radius, spacing, typography }) => ({
-  // The padding balances the label, so that the pin's centre stays on the coordinate.
-  pin: { paddingTop: typography.micro.lineHeight },
+const createStyles = ({ colors, radius, spacing }) => ({
   age: {
+    marginTop: -spacing.md,
     overflow: 'hidden',
     paddingHorizontal: spacing.xs + spacing.xxs,
     borderRadius: radius.cell,

@@ -1,12 +1,11 @@
 import { useOfflineSnapshot } from '../../../hooks/useOfflineSnapshot';
 import { useOutbox } from '../../../hooks/useOutbox';
-import { ALARM_TYPE } from '../../../outbox/items';
 
 /** The guard's latest alarm that nobody has closed. Without one, `alarmId` is undefined. */
 export function useOpenAlarm() {
   const { items } = useOutbox();
   const { data: snapshot } = useOfflineSnapshot();
-  const item = items.findLast(({ type, state }) => type === ALARM_TYPE && state !== 'rejected');
+  const item = items.findLast(({ type, state }) => type === 'alarm' && state !== 'rejected');
   return {
     alarmId: item?.id ?? snapshot?.alerts.open_alarm?.id,
     isUnsent: item?.state === 'pending',

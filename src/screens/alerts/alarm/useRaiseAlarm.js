@@ -3,7 +3,6 @@ import { useOpenRoute } from '../../../hooks/useOpenRoute';
 import { usePositionPayload } from '../../../hooks/usePositionPayload';
 import { useRecordFieldItem } from '../../../hooks/useRecordFieldItem';
 import { useServices } from '../../../hooks/useServices';
-import { ALARM_TYPE } from '../../../outbox/items';
 
 /**
  * Returns `raiseAlarm()`, which never waits for a position. While `isHolding`, the phone already
@@ -19,7 +18,7 @@ export function useRaiseAlarm(isHolding) {
   return async function raiseAlarm() {
     haptics.vibrate('warning');
     const payload = { shift_id: entry?.shift_id ?? null, ...getPositionPayload() };
-    const item = await recordItem(ALARM_TYPE, payload);
+    const item = await recordItem('alarm', payload);
     openRoute('AlarmStatus', { alarmId: item.id });
   };
 }
