@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { createCompany, getTimestamp } from '../../support/server';
+import { waitUntil } from '../../support/waitUntil';
 
 let company;
 let guard;
@@ -90,6 +91,17 @@ it('offers a supervisor no change to an admin', async () => {
   await screen.findByText(company.admin.email);
 
   expect(screen.queryByRole('button', { name: /Edit details|Deactivate/ })).toBeNull();
+});
+
+it('shares the timesheet before a deletion', async () => {
+  await guard.api.post('/me/deletion-request');
+  const { simulator } = await renderApp({ account: company.admin, route: 'DeletionRequests' });
+
+  await pressControl(/Jörg Müller/);
+  await pressControl('Export timesheet first');
+
+  await waitUntil(() => simulator.getState().sharedFiles.length > 0);
+  expect(simulator.getState().sharedFiles).toMatchObject([{ name: 'timesheets.xlsx' }]);
 });
 
 it('completes a deletion request', async () => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteUserMutation } from '../../api/generated/endpoints';
 import { Button, Sheet, useConfirm, useRunAction } from '../../components';
+import { useShareTimesheet } from '../timesheets/useShareTimesheet';
 
 import { DeletionEffects } from './DeletionEffects';
 
@@ -10,6 +11,7 @@ export function DeleteUserSheet({ user, onClose }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const runAction = useRunAction();
+  const shareTimesheet = useShareTimesheet();
   const [deleteUser] = useDeleteUserMutation();
   const name = user.full_name;
 
@@ -42,6 +44,14 @@ export function DeleteUserSheet({ user, onClose }) {
       }
     >
       <DeletionEffects />
+      {user.role !== 'client' && (
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label={t('staff.deletion.exportTimesheet')}
+          onPress={() => runAction(() => shareTimesheet({ guard_id: user.id }))}
+        />
+      )}
     </Sheet>
   );
 }
