@@ -3,6 +3,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
+export { CardHeading } from './CardHeading';
 export { DateTile } from './DateTile';
 export { FilterChip, FilterChipRow } from './FilterChip';
 export { Icon } from './Icon';
@@ -26,6 +27,7 @@ export { DateField, TimeField } from './forms/dateTimeFields';
 export { Field } from './forms/Field';
 export { Form, FormSheet, SubmitButton } from './forms/Form';
 export { EmailField, NumberField, PasswordField, PhoneField, TextField } from './forms/textFields';
+export { ReasonSheet } from './forms/ReasonSheet';
 export { useAppForm } from './forms/useAppForm';
 
 export { ListCard } from './lists/ListCard';

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { SCREENS } from '../../../src/navigation/screens';
 import { listMoreSections } from '../../../src/screens/settings/moreSections';
@@ -53,6 +53,23 @@ it('signs out after a confirmation', async () => {
   await pressControl('Sign out');
 
   expect(await screen.findByText('E-mail me a sign-in link')).toBeOnTheScreen();
+});
+
+it('warns before signing out with an unsent item', async () => {
+  const company = await createCompany();
+  const { simulator, navigate } = await renderApp({
+    account: await company.addUser('guard'),
+    route: 'Conversation',
+    params: { userId: company.admin.id },
+  });
+  await fillField('Message', 'Gate B is stuck');
+  await act(async () => simulator.setOnline(false));
+  await pressControl(/^Send/);
+  await navigate('Settings');
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByText(/1 item has not been sent yet/)).toBeOnTheScreen();
 });
 
 it('shows a sent deletion request as pending', async () => {
