@@ -31,10 +31,11 @@ def start_shift(company, shift):
 
 
 def add_leave(company, from_date, to_date, status=LeaveStatus.APPROVED):
+    guard_id = UUID(company.guard.id)
     with company.open_transaction():
         add_row(
             LeaveRequest(
-                guard_id=UUID(company.guard.id),
+                guard_id=guard_id,
                 from_date=date.fromisoformat(from_date),
                 to_date=date.fromisoformat(to_date),
                 type=LeaveType.VACATION,
