@@ -54,3 +54,11 @@ def test_rollback_discards_after_commit_callbacks(company):
         fail_after_registering()
 
     assert calls == []
+
+
+def test_site_event_stays_in_its_company(company, other_company):
+    socket = other_company.admin.connect_socket()
+
+    company.guard.apply_item("check_in", shift_id=company.shift["id"])
+
+    assert socket.queue == []

@@ -1,21 +1,25 @@
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select, union_all
 
 from watchpost.accounts.actor import Actor
 from watchpost.accounts.models import PLANNER_ROLES, Role, User
 from watchpost.accounts.queries import select_user_ids_with_access
 from watchpost.core.database import get_session
-from watchpost.core.rows import list_rows
 from watchpost.scheduling.models import Shift, ShiftStatus
-from watchpost.sites.models import Checkpoint, Client, RetiredTag, ScanMethod, Site, SiteSupervisor
+from watchpost.sites.models import Client, Site, SiteSupervisor
 from watchpost.sites.schemas import SiteOut, SiteSummary
-from watchpost.sites.tags import normalize_tag_value
 
 IS_SITE_ARCHIVED = Site.archived | Site.client_id.in_(select(Client.id).where(Client.archived))
+
+_SITE_CLIENT_ID = select(Site.client_id).where(Site.id == bindparam("site_id")).scalar_subquery()
+# A union, because an OR would read every guard of the company.
+_SELECT_SITE_VIEWER_IDS = union_all(
+    select_user_ids_with_access().where(User.role.in_(PLANNER_ROLES)),
+    select_user_ids_with_access().where(User.client_id == _SITE_CLIENT_ID),
+)
 
 
 def select_visible_clients(actor: Actor) -> Select[Client]:
@@ -41,12 +45,7 @@ def select_active_sites() -> Select[Site]:
 
 def list_site_viewer_ids(site_id: UUID) -> list[UUID]:
     """Returns the planners, and the users of the site's client."""
-    client_id = select(Site.client_id).where(Site.id == site_id).scalar_subquery()
-    return list_rows(
-        select_user_ids_with_access().where(
-            User.role.in_(PLANNER_ROLES) | (User.client_id == client_id)
-        )
-    )
+    return list(get_session().scalars(_SELECT_SITE_VIEWER_IDS, {"site_id": site_id}))
 
 
 def get_supervisor_ids_by_site(site_ids: Collection[UUID]) -> dict[UUID, list[UUID]]:
@@ -71,23 +70,3 @@ def serialize_sites(actor: Actor, sites: Sequence[Site]) -> list[SiteOut | SiteS
         SiteOut.model_validate(site).model_copy(update={"supervisor_ids": supervisor_ids[site.id]})
         for site in sites
     ]
-
-
-def find_scanned_checkpoint(
-    checkpoint_ids: Collection[UUID], method: ScanMethod, tag_value: str, scanned_at: datetime
-) -> Checkpoint | None:
-    """Returns the checkpoint among `checkpoint_ids` that had the tag at `scanned_at`."""
-    value = normalize_tag_value(method, tag_value)
-    candidates = select(Checkpoint).where(Checkpoint.id.in_(checkpoint_ids))
-    tag_column = Checkpoint.nfc_uid if method == ScanMethod.NFC else Checkpoint.qr_code
-    session = get_session()
-    # A tag can move to another checkpoint, so its earlier owner takes precedence.
-    return session.scalar(
-        candidates.join(RetiredTag, RetiredTag.checkpoint_id == Checkpoint.id)
-        .where(
-            RetiredTag.method == method,
-            RetiredTag.value == value,
-            RetiredTag.retired_at > scanned_at,
-        )
-        .order_by(RetiredTag.retired_at)
-    ) or session.scalar(candidates.where(tag_column == value))
