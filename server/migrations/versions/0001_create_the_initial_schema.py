@@ -51,6 +51,39 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "fill_proposals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("range_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("range_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running",
+                "ready",
+                "failed",
+                "accepted",
+                "discarded",
+                name="proposalstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("entries", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_fill_proposals_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fill_proposals")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_fill_proposals_id_company_id")),
+    )
+    with op.batch_alter_table("fill_proposals", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_fill_proposals_status"), ["status"], unique=False)
+
+    op.create_table(
         "client_documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -167,6 +200,32 @@ def upgrade() -> None:
             batch_op.f("ix_users_company_id_role"), ["company_id", "role"], unique=False
         )
 
+    op.create_table(
+        "availability_days",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("is_available", sa.Boolean(), nullable=False),
+        sa.Column("start_time", sa.Text(), nullable=True),
+        sa.Column("end_time", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_availability_days_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_availability_days_guard_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_availability_days")),
+        sa.UniqueConstraint("guard_id", "date", name=op.f("uq_availability_days_guard_id_date")),
+        sa.UniqueConstraint(
+            "guard_id", "weekday", name=op.f("uq_availability_days_guard_id_weekday")
+        ),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_availability_days_id_company_id")),
+    )
     op.create_table(
         "checkpoints",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -399,6 +458,35 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             batch_op.f("ix_leave_requests_guard_id_to_date"), ["guard_id", "to_date"], unique=False
+        )
+
+    op.create_table(
+        "licences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("expiry_date", sa.Date(), nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_licences_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_licences_guard_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_licences")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_licences_id_company_id")),
+    )
+    with op.batch_alter_table("licences", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_licences_guard_id"), ["guard_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_licences_reminded_at_expiry_date"),
+            ["reminded_at", "expiry_date"],
+            unique=False,
         )
 
     op.create_table(
@@ -1054,6 +1142,91 @@ def upgrade() -> None:
             ["company_id", "created_at", "id"],
             unique=False,
         )
+
+    op.create_table(
+        "shift_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "take",
+                "offer",
+                "swap",
+                "call_off",
+                name="requestkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "awaiting_colleague",
+                "awaiting_approval",
+                "approved",
+                "rejected",
+                "declined",
+                "withdrawn",
+                "obsolete",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("colleague_id", sa.Uuid(), nullable=True),
+        sa.Column("swap_shift_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["colleague_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_shift_requests_colleague_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_shift_requests_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_shift_requests_decided_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_shift_requests_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "company_id"],
+            ["shifts.id", "shifts.company_id"],
+            name=op.f("fk_shift_requests_shift_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["swap_shift_id", "company_id"],
+            ["shifts.id", "shifts.company_id"],
+            name=op.f("fk_shift_requests_swap_shift_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_requests")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_shift_requests_id_company_id")),
+    )
+    with op.batch_alter_table("shift_requests", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_shift_requests_colleague_id"), ["colleague_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_shift_requests_company_id_created_at_id"),
+            ["company_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(batch_op.f("ix_shift_requests_guard_id"), ["guard_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_shift_requests_shift_id"), ["shift_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_shift_requests_status"), ["status"], unique=False)
 
     op.create_table(
         "shift_revisions",

@@ -5,7 +5,8 @@ drag; `test-cases/shift-conflicts.json` holds the cases that both sides must pas
 """
 
 from bisect import bisect_left, bisect_right, insort
-from dataclasses import dataclass, field
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field, replace
 from datetime import date, datetime, timedelta
 from enum import StrEnum
 from functools import lru_cache
@@ -15,6 +16,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from watchpost.core.local_time import get_day_range, get_local_date, get_overlap, get_week_start
+from watchpost.scheduling.availability import Availability
 from watchpost.scheduling.models import MAX_SHIFT_DURATION
 
 Interval = tuple[datetime, datetime]
@@ -26,6 +28,9 @@ class FindingCode(StrEnum):
     GUARD_ON_LEAVE = "guard_on_leave"
     SHORT_REST = "short_rest"
     WEEKLY_HOURS = "weekly_hours"
+    UNAVAILABLE = "unavailable"
+    LICENCE_MISSING = "licence_missing"
+    LICENCE_EXPIRED = "licence_expired"
 
 
 class Slot(NamedTuple):
@@ -48,6 +53,7 @@ class WorkRules:
     first_weekday: int
     weekly_limit: timedelta
     minimum_rest: timedelta
+    licence_types_by_site: Mapping[UUID, Sequence[str]] = field(default_factory=dict, hash=False)
 
 
 @dataclass(frozen=True)
@@ -57,6 +63,7 @@ class Finding:
     leave_period: LeavePeriod | None = None
     duration: timedelta | None = None
     """The rest that remains, or the week's total."""
+    licence_type: str | None = None
 
 
 @dataclass
@@ -64,9 +71,20 @@ class GuardCalendar:
     slots: list[Slot] = field(default_factory=list)
     """The guard's shifts that are not cancelled, ordered by `start_at`."""
     leave_periods: list[LeavePeriod] = field(default_factory=list)
+    availability: Availability = field(default_factory=Availability)
+    licence_expiry_dates: dict[str, date] = field(default_factory=dict)
+    """The last valid date of each licence type, by its case-folded name."""
 
     def add_slot(self, slot: Slot) -> None:
         insort(self.slots, slot, key=_get_start)
+
+    def add_licence(self, licence_type: str, expiry_date: date) -> None:
+        key = licence_type.casefold()
+        known_date = self.licence_expiry_dates.get(key, expiry_date)
+        self.licence_expiry_dates[key] = max(known_date, expiry_date)
+
+    def copy_without_shift(self, shift_id: UUID) -> "GuardCalendar":
+        return replace(self, slots=[slot for slot in self.slots if slot.shift_id != shift_id])
 
     def list_other_slots(self, slot: Slot, interval: Interval) -> list[Slot]:
         """Returns the slots that overlap `interval`, without the stored copy of `slot`."""
@@ -91,8 +109,24 @@ def find_conflict(calendar: GuardCalendar, slot: Slot, rules: WorkRules) -> Find
 
 
 def list_warnings(calendar: GuardCalendar, slot: Slot, rules: WorkRules) -> list[Finding]:
-    findings = [_find_short_rest(calendar, slot, rules), _find_excess_hours(calendar, slot, rules)]
+    findings = (find_warning(calendar, slot, rules) for find_warning in _WARNING_RULES)
     return [finding for finding in findings if finding]
+
+
+def list_findings(calendar: GuardCalendar, slot: Slot, rules: WorkRules) -> list[Finding]:
+    """Returns the conflict alone if there is one, and otherwise the warnings."""
+    conflict = find_conflict(calendar, slot, rules)
+    return [conflict] if conflict else list_warnings(calendar, slot, rules)
+
+
+def is_eligible(calendar: GuardCalendar, slot: Slot, rules: WorkRules) -> bool:
+    """Whether the guard can get the shift without a planner, who alone may override a warning."""
+    return not any(find(calendar, slot, rules) for find in (find_conflict, *_WARNING_RULES))
+
+
+def get_planned_time(calendar: GuardCalendar, interval: Interval) -> timedelta:
+    overlaps = (get_overlap((slot.start_at, slot.end_at), interval) for slot in calendar.slots)
+    return sum(overlaps, timedelta())
 
 
 def list_weeks(interval: Interval, rules: WorkRules) -> list[Interval]:
@@ -152,3 +186,21 @@ def _find_excess_hours(calendar: GuardCalendar, slot: Slot, rules: WorkRules) ->
         if total > rules.weekly_limit:
             return Finding(FindingCode.WEEKLY_HOURS, duration=total)
     return None
+
+
+def _find_unavailability(calendar: GuardCalendar, slot: Slot, rules: WorkRules) -> Finding | None:
+    is_available = calendar.availability.covers_interval(slot.start_at, slot.end_at, rules.zone)
+    return None if is_available else Finding(FindingCode.UNAVAILABLE)
+
+
+def _find_licence_gap(calendar: GuardCalendar, slot: Slot, rules: WorkRules) -> Finding | None:
+    for licence_type in rules.licence_types_by_site.get(slot.site_id, ()):
+        expiry_date = calendar.licence_expiry_dates.get(licence_type.casefold())
+        if expiry_date is None:
+            return Finding(FindingCode.LICENCE_MISSING, licence_type=licence_type)
+        if expiry_date < get_local_date(slot.end_at - timedelta.resolution, rules.zone):
+            return Finding(FindingCode.LICENCE_EXPIRED, licence_type=licence_type)
+    return None
+
+
+_WARNING_RULES = (_find_licence_gap, _find_unavailability, _find_short_rest, _find_excess_hours)

@@ -37,6 +37,20 @@ def describe_finding(finding: Finding, guard_name: str, rules: WorkRules) -> str
                 hours=_format_hours(total),
                 limit=_format_hours(rules.weekly_limit),
             )
+        case Finding(code=FindingCode.UNAVAILABLE):
+            return _("%(name)s is not available at this time.", name=guard_name)
+        case Finding(code=FindingCode.LICENCE_MISSING):
+            return _(
+                "%(name)s lacks a licence that this site requires: %(type)s.",
+                name=guard_name,
+                type=finding.licence_type,
+            )
+        case Finding(code=FindingCode.LICENCE_EXPIRED):
+            return _(
+                "A licence of %(name)s expires before this shift ends: %(type)s.",
+                name=guard_name,
+                type=finding.licence_type,
+            )
     raise ValueError(f"No message is defined for code={finding.code}")
 
 

@@ -39,6 +39,10 @@ def read_values(source: object) -> ShiftValues:
     return ShiftValues(*(getattr(source, name) for name in _FIELD_NAMES))
 
 
+def build_slot(shift: Shift) -> Slot:
+    return Slot(shift.id, shift.site_id, shift.start_at, shift.end_at)
+
+
 def get_field_values(values: ShiftValues) -> dict[str, Any]:
     return {name: getattr(values, name) for name in _FIELD_NAMES}
 

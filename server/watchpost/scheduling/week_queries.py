@@ -13,6 +13,7 @@ from watchpost.core.database import get_session
 from watchpost.core.local_time import get_day_range
 from watchpost.core.rows import list_rows
 from watchpost.scheduling.calendar_queries import (
+    add_availability_and_licences,
     get_context_interval,
     get_work_rules,
     select_approved_leave,
@@ -74,6 +75,9 @@ def _add_warnings(shifts: Sequence[ScheduleShift], week: Interval, rules: WorkRu
     ]
     for _shift, calendar, slot in assignments:
         calendar.add_slot(slot)
+    add_availability_and_licences(
+        calendars, list(calendars), get_context_interval(week, rules), rules
+    )
     for shift, calendar, slot in assignments:
         if shift.status in UNSTARTED_STATUSES and slot.end_at > week[0] and slot.start_at < week[1]:
             shift.warnings = [finding.code for finding in list_warnings(calendar, slot, rules)]

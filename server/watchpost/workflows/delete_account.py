@@ -18,6 +18,7 @@ from watchpost.operations import service as operations_service
 from watchpost.privacy import service as privacy_service
 from watchpost.privacy.models import DeletionRequest
 from watchpost.privacy.queries import find_deletion_request
+from watchpost.staffing import profile_service, request_service
 from watchpost.workflows.change_user import change_user
 
 # A deactivated user has no access to the app, but still has personal data to delete.
@@ -58,6 +59,8 @@ def delete_user(actor: Actor, user_id: UUID) -> None:
     change_user(actor, user_id, UserUpdate(active=False))
     accounts_deletion.anonymize_user(user)
     operations_service.delete_position(user_id)
+    profile_service.delete_profile(user_id)
+    request_service.clear_notes(user_id)
     notifications_deletion.delete_user_notifications(user_id)
     notifications_deletion.replace_name(former_name, user.full_name)
     privacy_service.delete_deletion_request(user_id)

@@ -1,0 +1,1 @@
+"""Fills open shifts. It has no database access, and runs in a process of its own."""
