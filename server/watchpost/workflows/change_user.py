@@ -20,6 +20,7 @@ def change_user(actor: Actor, user_id: UUID, body: UserUpdate) -> User:
     accounts_service.check_can_manage(actor, current_role, new_role)
     user = accounts_service.update_user(user_id, body)
     if not user.active or user.role != Role.GUARD:
+        scheduling_service.lock_guard(user.id)
         scheduling_service.unassign_shifts(actor.id, _list_future_shifts(user))
     return user
 
