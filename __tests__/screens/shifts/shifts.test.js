@@ -119,3 +119,14 @@ it('schedules a check-out reminder on the phone', async () => {
     { data: { shift_id: shift.id } },
   ]);
 });
+
+it('shares the position after check-in', async () => {
+  await addShift(getTimestamp(5), getTimestamp(480));
+  await renderApp({ account: guard });
+
+  await pressButton('Check in');
+
+  const listPositions = async () => (await company.admin.api.get('/live-ops')).positions;
+  await waitUntil(async () => (await listPositions()).length > 0);
+  expect(await listPositions()).toMatchObject([{ guard_id: guard.id, lat: site.lat }]);
+});
