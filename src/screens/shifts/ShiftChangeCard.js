@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
-import { useConfirmShiftMutation } from '../../api/generated/endpoints';
+import { endpointsApi, useConfirmShiftMutation } from '../../api/generated/endpoints';
 import { Button, Card, Stack, Text, useRunAction } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { useOfflineSnapshot } from '../../hooks/useOfflineSnapshot';
 
 import { isNewToGuard } from './ChangePill';
 
@@ -12,7 +12,7 @@ export function ShiftChangeCard({ shift }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const runAction = useRunAction();
-  const { refetch } = useOfflineSnapshot();
+  const dispatch = useDispatch();
   const [confirmShift] = useConfirmShiftMutation();
   const isNew = isNewToGuard(shift);
   const changedFields = isNew ? [] : shift.changed_fields;
@@ -30,7 +30,7 @@ export function ShiftChangeCard({ shift }) {
     await runAction(() => confirmShift({ shiftId: shift.id, body }).unwrap(), {
       successMessage: t('shifts.change.confirmed'),
     });
-    refetch();
+    dispatch(endpointsApi.util.invalidateTags(['offline-snapshot']));
   }
 
   return (
