@@ -47,6 +47,19 @@ it('shows the hours of an entry once an admin has corrected it', async () => {
   expect(await screen.findByText('8 h 30 min')).toBeOnTheScreen();
 });
 
+it('says why a break outside the entry is refused', async () => {
+  await renderApp({ account: company.admin, route: 'TimeEntryDetail', params: { timeEntryId } });
+
+  await pressControl('Edit entry');
+  await pressControl('Add break');
+  await pickTime('Break from', '06:00');
+  await pickTime('Break until', '06:30');
+  await fillField('Reason', 'Gate log');
+  await pressControl('Save entry');
+
+  expect(await screen.findByText(/^Breaks must lie between/)).toBeOnTheScreen();
+});
+
 it('delivers a correction request that was written offline', async () => {
   const params = { timeEntryId };
   const { simulator } = await renderApp({ account: guard, route: 'TimeEntryDetail', params });

@@ -120,13 +120,12 @@ def _format_csv_value(value: CellValue, decimal_separator: str) -> str:
 
 
 def _create_cell(sheet: WriteOnlyWorksheet, value: CellValue) -> Cell:
+    cell = WriteOnlyCell(sheet)
     if isinstance(value, str):
-        cell = WriteOnlyCell(sheet, ILLEGAL_CHARACTERS_RE.sub("", value))
+        cell.value = ILLEGAL_CHARACTERS_RE.sub("", value)
         # openpyxl infers a formula from a leading equals sign.
         cell.data_type = "s"
-    elif isinstance(value, datetime):
-        cell = WriteOnlyCell(sheet, value.replace(tzinfo=None))
     else:
-        cell = WriteOnlyCell(sheet, value)
+        cell.value = value.replace(tzinfo=None) if isinstance(value, datetime) else value
     cell.number_format = _NUMBER_FORMATS.get(type(value), "General")
     return cell

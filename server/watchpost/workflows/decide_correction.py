@@ -20,7 +20,7 @@ def decide_correction(
     request = lock_row(CorrectionRequest, request_id)
     correction_service.check_correction_pending(request)
     entry_id = request.time_entry_id
-    if body.status == CorrectionStatus.APPROVED:
+    if CorrectionStatus(body.status) == CorrectionStatus.APPROVED:
         entry_id = _apply_correction(actor_id, request, body).id
     correction_service.record_decision(actor_id, request, body, entry_id)
     return request

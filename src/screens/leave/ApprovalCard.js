@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, Button, Card, Pill, Row, Text } from '../../components';
-import { CardHeading } from '../../components/CardHeading';
+import { Avatar, Banner, Button, Card, CardHeading, Pill, Row, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
 
@@ -47,7 +46,7 @@ export function ApprovalCard({ request, onApprove, onReject }) {
       <CardHeading
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={isPending ? dates : joinDetails(typeLabel, dates)}
+        subtitle={isPending ? dates : `${typeLabel}\n${dates}`}
         trailing={
           isPending ? (
             <Pill tone={APPEARANCE_BY_TYPE[type].tone} label={typeLabel} />

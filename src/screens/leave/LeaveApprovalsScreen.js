@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryState, Screen, SegmentedControl, VirtualList } from '../../components';
-import { ReasonSheet } from '../../components/forms/ReasonSheet';
+import {
+  EmptyState,
+  QueryState,
+  ReasonSheet,
+  Screen,
+  SegmentedControl,
+  VirtualList,
+} from '../../components';
 import { joinDetails } from '../../lib/text';
 
 import { ApprovalCard } from './ApprovalCard';

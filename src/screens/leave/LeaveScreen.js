@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  CardHeading,
   EmptyState,
   IconTile,
   Pill,
@@ -11,7 +12,6 @@ import {
   Text,
   VirtualList,
 } from '../../components';
-import { CardHeading } from '../../components/CardHeading';
 import { useFormat } from '../../hooks/useFormat';
 
 import { APPEARANCE_BY_TYPE, TONE_BY_STATUS } from './appearance';

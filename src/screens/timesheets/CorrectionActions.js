@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row } from '../../components';
-import { ReasonSheet } from '../../components/forms/ReasonSheet';
+import { Button, ReasonSheet, Row } from '../../components';
 
 import { useCorrectionDecision } from './useCorrectionDecision';
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconTile, Section, Text } from '../../components';
-import { CardHeading } from '../../components/CardHeading';
+import { Card, CardHeading, IconTile, Section, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
 

@@ -1,17 +1,17 @@
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   Card,
+  CardHeading,
   DateField,
   DateTile,
+  Field,
   IconButton,
   Row,
-  Stack,
   TimeField,
 } from '../../components';
-import { CardHeading } from '../../components/CardHeading';
 
 import { useTimesheetFormat } from './useTimesheetFormat';
 
@@ -50,9 +50,10 @@ export function EntryTimeFields({ shift, isOpen }) {
 
 export function BreakFields() {
   const { t } = useTranslation();
+  const { errors } = useFormState({ name: 'breaks' });
   const { fields, append, remove } = useFieldArray({ name: 'breaks' });
   return (
-    <Stack>
+    <Field error={errors.breaks}>
       {fields.map((field, index) => (
         <Row key={field.id} align="flex-end">
           <TimeField
@@ -77,6 +78,6 @@ export function BreakFields() {
         label={t('timesheets.form.addBreak')}
         onPress={() => append({ start_time: '', end_time: '' })}
       />
-    </Stack>
+    </Field>
   );
 }

@@ -29,20 +29,22 @@ function EntryRow({ entry, onPress }) {
   const { formatSpan, formatDuration } = useTimesheetFormat();
   const breakText =
     entry.break_minutes >= 1 &&
-    t('timesheets.breakLength', { duration: formatDuration(entry.break_minutes) });
+    t('timesheets.breakLength', { minutes: Math.floor(entry.break_minutes) });
   return (
     <ListItem
-      hasChevron
       leading={<DateTile date={entry.check_in_at} />}
       title={formatSpan(entry.check_in_at, entry.check_out_at)}
-      subtitle={joinDetails(entry.site_name, breakText)}
-      trailing={
-        entry.state === 'counted' && (
-          <Text variant="subhead">{formatDuration(entry.worked_minutes)}</Text>
-        )
-      }
+      subtitle={entry.site_name}
       onPress={onPress}
     >
+      {entry.state === 'counted' && (
+        <Text variant="caption" color="muted">
+          <Text variant="caption" weight="semibold">
+            {formatDuration(entry.worked_minutes)}
+          </Text>
+          {breakText ? ` · ${breakText}` : null}
+        </Text>
+      )}
       <EntryPills entry={entry} />
     </ListItem>
   );

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  CardHeading,
   Divider,
   EmptyState,
   IconTile,
   Pill,
   QueryState,
+  ReasonSheet,
   Screen,
   Stack,
   Text,
   VirtualList,
 } from '../../components';
-import { CardHeading } from '../../components/CardHeading';
-import { ReasonSheet } from '../../components/forms/ReasonSheet';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
 

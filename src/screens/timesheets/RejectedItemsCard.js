@@ -1,8 +1,17 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Card, Divider, IconButton, Row, Stack, Text } from '../../components';
-import { CardHeading } from '../../components/CardHeading';
+import {
+  Avatar,
+  Button,
+  Card,
+  CardHeading,
+  Divider,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
 

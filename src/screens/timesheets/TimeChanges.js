@@ -33,7 +33,9 @@ export function TimeChanges({ times, original }) {
       {changes.check_out_at && (
         <ValueRow
           label={t('timesheets.checkOut')}
-          previousValue={formatInstant(previous.check_out_at)}
+          previousValue={
+            original && (formatInstant(original.check_out_at) ?? t('timesheets.noTime'))
+          }
           value={formatInstant(changes.check_out_at)}
         />
       )}
@@ -60,5 +62,5 @@ export function RequestedChanges({ correction }) {
     check_out_at: correction.check_out_at ?? original.check_out_at,
     breaks: [],
   };
-  return <TimeChanges times={times} original={original} />;
+  return <TimeChanges times={times} original={correction.time_entry_id ? original : null} />;
 }

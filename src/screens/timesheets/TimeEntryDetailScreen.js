@@ -5,13 +5,13 @@ import {
   Banner,
   Button,
   Card,
+  CardHeading,
   Divider,
   QueryState,
   Row,
   Screen,
   Stack,
 } from '../../components';
-import { CardHeading } from '../../components/CardHeading';
 import { useCompany } from '../../hooks/useCompany';
 
 import { EntryFlags, EntryPositions } from './EntryEvidence';

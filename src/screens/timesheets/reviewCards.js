@@ -1,8 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Card, Icon, Pill, Row, Text, Touchable } from '../../components';
-import { CardHeading } from '../../components/CardHeading';
+import {
+  Avatar,
+  Button,
+  Card,
+  CardHeading,
+  Icon,
+  Pill,
+  Row,
+  Text,
+  Touchable,
+} from '../../components';
 import { joinDetails } from '../../lib/text';
 
 import { CorrectionActions } from './CorrectionActions';

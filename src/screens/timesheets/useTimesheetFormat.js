@@ -13,7 +13,7 @@ export function useTimesheetFormat() {
   const formatHourCount = (minutes) => formatNumber(minutes / 60);
 
   /** `38.5 h` */
-  const formatHours = (minutes) => t('common.duration.hours', { hours: formatHourCount(minutes) });
+  const formatHours = (minutes) => t('timesheets.hours', { hours: formatHourCount(minutes) });
 
   /** `22:00 – 06:00`. An end that the times alone would misstate also shows its day. */
   function formatSpan(start, end) {
