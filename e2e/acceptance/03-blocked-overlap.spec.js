@@ -1,7 +1,7 @@
 import { confirmPicker, expect, test } from '../support';
 import { openSchedule } from '../support/schedule';
 
-test('a shift that overlaps another of its guard is not saved', async ({
+test('3. A shift that overlaps another of its guard is not saved', async ({
   company,
   openPhone,
   setTime,

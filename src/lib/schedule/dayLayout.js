@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   toEpochMs,
+  toLocalDate,
   toTimestamp,
 } from '../time';
 
@@ -16,7 +17,8 @@ const MAX_DURATION_MS = 16 * HOUR_MS;
 /** The axis runs into the next morning, so that a night shift is one block. */
 const NEXT_DAY_MS = 8 * HOUR_MS;
 const TICK_TIMES = ['00:00', '04:00', '08:00', '12:00', '16:00', '20:00'];
-const INITIAL_TIME = '06:00';
+const MORNING_TIME = '06:00';
+const VISIBLE_PAST_MS = 3 * HOUR_MS;
 
 const MIN_HOUR_WIDTH = 20;
 const MIN_BLOCK_WIDTH = 24;
@@ -55,7 +57,7 @@ function measureAxis(date, timeZone, viewportWidth, fontScale) {
 function createLane(guard, shifts, leaveRequests, { axis, siteNames, timeZone }) {
   const trackEnds = [];
   /** Puts the interval on the first track that is free, since open shifts can overlap. */
-  function placeInterval(start, end) {
+  function allocateFrame(start, end) {
     const freeIndex = trackEnds.findIndex((trackEnd) => trackEnd <= axis.getX(start));
     const trackIndex = freeIndex === -1 ? trackEnds.length : freeIndex;
     const frame = axis.getFrame(start, end, trackIndex);
@@ -73,7 +75,7 @@ function createLane(guard, shifts, leaveRequests, { axis, siteNames, timeZone })
   const items = intervals
     .filter(({ start, end }) => axis.overlaps(start, end))
     .sort((a, b) => toEpochMs(a.start) - toEpochMs(b.start))
-    .map(({ shift, leave, start, end }) => ({ shift, leave, frame: placeInterval(start, end) }));
+    .map(({ shift, leave, start, end }) => ({ shift, leave, frame: allocateFrame(start, end) }));
   return {
     key: guard?.id ?? 'open',
     guard,
@@ -92,12 +94,19 @@ function listTicks(date, axis, timeZone) {
     .filter((tick) => tick.x < axis.width);
 }
 
+/** Today opens shortly before `openedAt`, and any other day in the morning. */
+function getFirstVisibleInstant(date, openedAt, timeZone) {
+  return toLocalDate(openedAt, timeZone) === date
+    ? openedAt - VISIBLE_PAST_MS
+    : fromLocalDateTime(date, MORNING_TIME, timeZone);
+}
+
 /**
  * Lays out the Open lane and one lane per guard along the time of `date`.
  *
  * @returns {import('./geometry').Layout}
  */
-export function createDayLayout({ schedule, date, timeZone, viewportWidth, fontScale }) {
+export function createDayLayout({ schedule, date, openedAt, timeZone, viewportWidth, fontScale }) {
   const axis = measureAxis(date, timeZone, viewportWidth, fontScale);
   const siteNames = new Map(schedule.sites.map((site) => [site.id, site.name]));
   const shiftsByGuard = groupBy(schedule.shifts, (shift) => shift.guard_id);
@@ -136,7 +145,7 @@ export function createDayLayout({ schedule, date, timeZone, viewportWidth, fontS
     return propose(row, fields, Math.min(originMs, otherMs), Math.max(originMs, otherMs));
   }
 
-  const initialX = axis.getX(fromLocalDateTime(date, INITIAL_TIME, timeZone)) - axis.labelWidth;
+  const initialX = axis.getX(getFirstVisibleInstant(date, openedAt, timeZone)) - axis.labelWidth;
   return {
     rows,
     height,

@@ -64,7 +64,7 @@ export function shortenTimeRange(startTime, endTime) {
     : `${startTime}–${endTime}`;
 }
 
-/** Returns the schedule with `pendingShifts` added, or in place of the shifts with their ids. */
+/** Returns the schedule with `pendingShifts` added, or replacing the shifts with their ids. */
 export function applyPendingShifts(schedule, pendingShifts) {
   if (pendingShifts.length === 0) return schedule;
   const shiftsById = new Map([...schedule.shifts, ...pendingShifts].map((item) => [item.id, item]));

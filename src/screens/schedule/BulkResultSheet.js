@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, ListItem, Pill, Sheet, Text, VirtualList } from '../../components';
+import { Banner, Button, ListItem, Pill, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
+
+import { ListSheet } from './ListSheet';
 
 function ProblemItem({ problem }) {
   const { t } = useTranslation();
@@ -37,17 +39,13 @@ function ProblemItem({ problem }) {
 export function BulkResultSheet({ result, onClose }) {
   const { t } = useTranslation();
   return (
-    <Sheet
+    <ListSheet
       title={t('schedule.bulk.problemTitle', { count: result.problems.length })}
-      isScrollable={false}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
-    >
-      <VirtualList
-        header={<Banner tone="success" message={result.message} />}
-        items={result.problems.map((problem, index) => ({ id: index, problem }))}
-        renderItem={({ problem }) => <ProblemItem problem={problem} />}
-      />
-    </Sheet>
+      header={<Banner tone="success" message={result.message} />}
+      items={result.problems.map((problem, index) => ({ id: index, problem }))}
+      renderItem={({ problem }) => <ProblemItem problem={problem} />}
+    />
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useServices } from '../../hooks/useServices';
 import { createDayLayout } from '../../lib/schedule/dayLayout';
 import { clamp } from '../../lib/schedule/geometry';
 import { createWeekLayout } from '../../lib/schedule/weekLayout';
@@ -20,6 +21,9 @@ export function ScheduleBoard({ view, date, week, visibleSchedule, onOpenDay, ..
   const navigation = useNavigation();
   const { spacing } = useTheme();
   const { timeZone, getToday } = useFormat();
+  const { clock } = useServices();
+  // Fixed, so that the passing time never scrolls the board.
+  const [openedAt] = useState(() => clock.getTime());
   const insets = useSafeAreaInsets();
   const dimensions = useWindowDimensions();
   const margin = insets.left + insets.right + 2 * (spacing.lg + BORDER_WIDTH);
@@ -32,8 +36,8 @@ export function ScheduleBoard({ view, date, week, visibleSchedule, onOpenDay, ..
     const options = { schedule: visibleSchedule, timeZone, viewportWidth, fontScale };
     return isWeek
       ? createWeekLayout({ ...options, week, today })
-      : createDayLayout({ ...options, date });
-  }, [isWeek, visibleSchedule, week, date, today, timeZone, viewportWidth, fontScale]);
+      : createDayLayout({ ...options, date, openedAt });
+  }, [isWeek, visibleSchedule, week, date, today, openedAt, timeZone, viewportWidth, fontScale]);
   const openShift = useCallback(
     (shiftId) => navigation.navigate('ShiftForm', { shiftId }),
     [navigation],

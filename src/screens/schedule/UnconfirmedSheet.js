@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, EmptyState, ListItem, Sheet, VirtualList } from '../../components';
+import { Avatar, EmptyState, ListItem } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
+
+import { ListSheet } from './ListSheet';
 
 /** Lists the guards who have not confirmed a change to one of `shifts`. */
 export function UnconfirmedSheet({ shifts, schedule, onClose }) {
@@ -31,19 +33,19 @@ export function UnconfirmedSheet({ shifts, schedule, onClose }) {
   }
 
   return (
-    <Sheet title={t('schedule.unconfirmed.title')} isScrollable={false} onClose={onClose}>
-      <VirtualList
-        items={shifts}
-        renderItem={renderShift}
-        empty={
-          <EmptyState
-            icon="checkmark-done-outline"
-            tone="success"
-            title={t('schedule.unconfirmed.emptyTitle')}
-            message={t('schedule.unconfirmed.emptyMessage')}
-          />
-        }
-      />
-    </Sheet>
+    <ListSheet
+      title={t('schedule.unconfirmed.title')}
+      onClose={onClose}
+      items={shifts}
+      renderItem={renderShift}
+      empty={
+        <EmptyState
+          icon="checkmark-done-outline"
+          tone="success"
+          title={t('schedule.unconfirmed.emptyTitle')}
+          message={t('schedule.unconfirmed.emptyMessage')}
+        />
+      }
+    />
   );
 }

@@ -58,7 +58,7 @@ export function Board({ layout, header, RowContent, onOpenShift, onRefresh, ...d
                 length: rows[index].height,
               })}
               renderItem={({ item: row }) => (
-                <View style={[styles.row, { height: row.height }]}>
+                <View testID="schedule-row" style={[styles.row, { height: row.height }]}>
                   <RowContent row={row} layout={layout} />
                 </View>
               )}

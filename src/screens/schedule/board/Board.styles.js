@@ -38,6 +38,7 @@ export const createBoardStyles = ({ colors, radius, shadows, size, spacing }) =>
   tick: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   gridLine: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.border },
   midnightLine: { width: spacing.xxs },
+  currentTimeLine: { width: spacing.xxs, backgroundColor: colors.primary },
   laneLabel: {
     position: 'absolute',
     top: 0,

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, IconTile } from '../../../components';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { shortenName } from '../../../lib/schedule/shifts';
+import { MINUTE_MS } from '../../../lib/time';
 import { useStyles } from '../../../theme';
 
 import { createBoardStyles } from './Board.styles';
@@ -34,6 +36,13 @@ export function DayHeader({ layout }) {
       <Pinned style={[styles.laneLabel, { width: layout.pinnedWidth }]} />
     </>
   );
+}
+
+function CurrentTimeLine({ layout }) {
+  const styles = useStyles(createBoardStyles);
+  const x = layout.getX(useCurrentTime(MINUTE_MS));
+  if (x <= layout.pinnedWidth || x >= layout.width) return null;
+  return <View style={[styles.gridLine, styles.currentTimeLine, { left: x }]} />;
 }
 
 function LeaveBlock({ leave, frame, pinnedWidth }) {
@@ -77,6 +86,7 @@ export function GuardLane({ row, layout }) {
           {guard ? shortenName(guard.full_name) : t('schedule.states.open')}
         </BoardText>
       </Pinned>
+      <CurrentTimeLine layout={layout} />
       {row.leaveBlocks.map(({ leave, frame }) => (
         <LeaveBlock key={leave.id} leave={leave} frame={frame} pinnedWidth={pinnedWidth} />
       ))}

@@ -53,7 +53,7 @@ function Ghost({ drag, finger, viewportWidth, hasConflict }) {
   );
 }
 
-/** Draws the place that the shift left, the place where it would land, and its ghost. */
+/** Draws the shift's original frame, its target frame, and the ghost that follows the finger. */
 export function DragLayer({ drag, layout, scroll, finger, hasConflict }) {
   const styles = useStyles(createBoardStyles);
   const { row, block } = drag.origin;

@@ -9,6 +9,7 @@ import { clamp, findRowIndex, getEdgeScrollSpeed } from '../../../lib/schedule/g
 import { DRAG_DELAY_MS, HEADER_HEIGHT } from './boardContext';
 
 const ORIGIN = { x: 0, y: 0 };
+const FRAME_MS = 16;
 
 /**
  * @param {object} options
@@ -58,7 +59,7 @@ export function useDragGesture({ layout, scroll, isDragging, onStart, onCellChan
   const edgeScrolling = useFrameCallback(({ timeSincePreviousFrame: elapsedMs }) => {
     const getDistance = (axis, minimum, maximum) => {
       const positions = { position: finger.get()[axis], startPosition: startFinger.get()[axis] };
-      return getEdgeScrollSpeed({ ...positions, minimum, maximum }) * (elapsedMs ?? 0);
+      return getEdgeScrollSpeed({ ...positions, minimum, maximum }) * (elapsedMs ?? FRAME_MS);
     };
     const distanceX = getDistance('x', pinnedWidth, viewportWidth);
     const distanceY = getDistance('y', 0, viewportHeight.get());
@@ -76,12 +77,9 @@ export function useDragGesture({ layout, scroll, isDragging, onStart, onCellChan
   const gesture = Gesture.Pan()
     .withTestId('schedule-drag')
     .activateAfterLongPress(DRAG_DELAY_MS)
-    .onBegin((event) => {
-      // The press decides which block is lifted, even if the finger has moved by the activation.
+    .onStart((event) => {
       moveFinger(event);
       startFinger.set(finger.get());
-    })
-    .onStart(() => {
       const { x, y } = startFinger.get();
       if (x < pinnedWidth || y < 0) return;
       startX.set(x + scrollX.get());

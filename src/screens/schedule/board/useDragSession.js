@@ -1,11 +1,13 @@
 /** The part of a drag that runs in React. It renders only when the finger enters another cell. */
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 
+import { OverlayActionsContext } from '../../../components/overlays/overlayContexts';
 import { useServices } from '../../../hooks/useServices';
 import { findBlock } from '../../../lib/schedule/geometry';
 
 export function useDragSession({ layout, onLiftShift, onMoveShift, onAddShifts }) {
   const { haptics } = useServices();
+  const { hideToast } = useContext(OverlayActionsContext);
   const [drag, setDrag] = useState(null);
   // A short drag can end before its start has rendered.
   const originRef = useRef(null);
@@ -28,6 +30,8 @@ export function useDragSession({ layout, onLiftShift, onMoveShift, onAddShifts }
     const block = findBlock(row, point);
     if (block && !onLiftShift(block.shift)) return;
     haptics.vibrate('tap');
+    // The toast of the previous drop would cover the banner that names a conflict.
+    hideToast();
     originRef.current = { ...point, row, block };
     onCellChange(cell);
   }
