@@ -31,7 +31,7 @@ it('sends no alarm when the button is released early', async () => {
   fireEvent.press(button);
 
   expect(await screen.findByText(/No alarm sent/)).toBeOnTheScreen();
-  expect(screen.queryByText('Keep holding')).toBeNull();
+  expect(screen.queryByText('Keep holding')).not.toBeOnTheScreen();
 });
 
 it('sends an alarm while the position request never resolves', async () => {

@@ -24,7 +24,7 @@ it('acknowledges an alert with one tap', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Acknowledge: Main gate skipped' }));
 
-  await waitFor(() => expect(screen.queryByText('Main gate skipped')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Main gate skipped')).not.toBeOnTheScreen());
 });
 
 it('calls a guard from their card', async () => {
@@ -42,7 +42,9 @@ it('warns until a connected supervisor goes on duty', async () => {
 
   fireEvent.press(await screen.findByRole('switch', { name: "I'm on duty" }));
 
-  await waitFor(() => expect(screen.queryByText('No on-duty supervisor is connected')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('No on-duty supervisor is connected')).not.toBeOnTheScreen(),
+  );
 });
 
 it('keeps the screen awake on duty if asked to', async () => {

@@ -50,7 +50,8 @@ class Alert(CompanyRow, Base):
     __table_args__ = (
         UniqueConstraint("cause_key"),
         Index(None, "company_id", "created_at", "id"),
-        Index(None, "company_id", "status", "created_at"),
+        Index(None, "status", "company_id", "created_at"),
+        Index(None, "type", "status", "company_id"),
         Index(None, "site_id", "created_at"),
         Index(None, "guard_id", "type", "status"),
         Index(None, "timer_id", "occurred_at"),

@@ -54,9 +54,9 @@ def reset_timer(timer: AlertTimer, done_at: datetime, resolution: Resolution) ->
             resolve_alert(alert, resolution)
     if done_at <= timer.started_at:
         return
-    if done_at > timer.deadline_at and (alert := _build_alert(timer)):
-        alert.done_late_at = done_at
-        mark_done_late(raise_alert(alert), done_at)
+    if done_at > timer.deadline_at and (late_alert := _build_alert(timer)):
+        late_alert.done_late_at = done_at
+        mark_done_late(raise_alert(late_alert), done_at)
     _start_timer(timer, timer.interval_min, done_at)
 
 

@@ -2,11 +2,12 @@
 
 from collections import defaultdict
 from datetime import datetime
+from operator import attrgetter
 from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Row, Select, select
+from sqlalchemy import Select, select
 
 from watchpost.accounts.models import PLANNER_ROLES, User
 from watchpost.accounts.queries import select_user_ids_with_access
@@ -14,7 +15,7 @@ from watchpost.alerts.models import Alert, AlertStatus, AlertType
 from watchpost.alerts.queries import IS_OPEN_ALARM, IS_UNCLOSED, count_open_alerts, serialize_alerts
 from watchpost.core.clock import get_current_time
 from watchpost.core.database import get_session
-from watchpost.core.rows import find_row, list_rows
+from watchpost.core.rows import find_row, get_rows_by_id, list_rows
 from watchpost.operations.models import LivePosition
 from watchpost.operations.schemas import (
     GuardPosition,
@@ -34,7 +35,6 @@ Schema = TypeVar("Schema", bound=BaseModel)
 _MAX_SCAN_COUNT = 10
 _MAX_ALERT_COUNT = 50
 _IS_ENTRY_OPEN = TimeEntry.check_out_at.is_(None)
-_IS_TOUR_ACTIVE = TourRun.status == TourStatus.ACTIVE
 
 _ON_DUTY_GUARD_IDS = select(TimeEntry.guard_id).where(_IS_ENTRY_OPEN)
 _OWN_OPEN_ALARMS = select(Alert.id).where(Alert.guard_id == LivePosition.guard_id, IS_OPEN_ALARM)
@@ -56,11 +56,7 @@ def get_live_ops() -> LiveOps:
 
 
 def _list_as(schema: type[Schema], statement: Select[*tuple[Any, ...]]) -> list[Schema]:
-    return [_convert_row(schema, row) for row in get_session().execute(statement)]
-
-
-def _convert_row(schema: type[Schema], row: Row[*tuple[Any, ...]]) -> Schema:
-    return schema.model_validate(row._asdict())
+    return [schema.model_validate(row._asdict()) for row in get_session().execute(statement)]
 
 
 def _list_guards() -> list[LiveGuard]:
@@ -79,9 +75,9 @@ def _list_guards() -> list[LiveGuard]:
         .join(Site, Site.id == TimeEntry.site_id)
         .join(Shift, Shift.id == TimeEntry.shift_id)
         .where(_IS_ENTRY_OPEN)
-        .order_by(Site.name, User.full_name)
     )
-    return _list_as(LiveGuard, statement)
+    # With ORDER BY, SQLite would walk each site's whole history to avoid a sort.
+    return sorted(_list_as(LiveGuard, statement), key=attrgetter("site_name", "full_name"))
 
 
 def _list_positions() -> list[GuardPosition]:
@@ -93,24 +89,26 @@ def _list_tours() -> list[LiveTour]:
     statement = (
         select(
             *(TourRun.id, TourRun.guard_id, TourRun.started_at, TourRun.deadline_at),
-            *(TourRun.next_index, TourRun.checkpoint_count, RouteRevision.checkpoint_ids),
+            *(TourRun.next_index, TourRun.checkpoint_count, TourRun.route_revision_id),
             User.full_name.label("guard_name"),
             Site.name.label("site_name"),
             Route.name.label("route_name"),
         )
-        .join(RouteRevision, RouteRevision.id == TourRun.route_revision_id)
         .join(User, User.id == TourRun.guard_id)
         .join(Site, Site.id == TourRun.site_id)
         .join(Route, Route.id == TourRun.route_id)
-        .where(_IS_TOUR_ACTIVE)
+        .where(TourRun.status == TourStatus.ACTIVE)
         .order_by(TourRun.deadline_at)
     )
     rows = get_session().execute(statement).all()
-    next_checkpoint_ids = {row.id: row.checkpoint_ids[row.next_index] for row in rows}
+    revisions = get_rows_by_id(RouteRevision, [row.route_revision_id for row in rows])
+    next_checkpoint_ids = {
+        row.id: revisions[row.route_revision_id].checkpoint_ids[row.next_index] for row in rows
+    }
     checkpoint_names = _get_checkpoint_names(set(next_checkpoint_ids.values()))
-    skipped_indexes = _get_skipped_indexes_by_tour()
+    skipped_indexes = _get_skipped_indexes_by_tour([row.id for row in rows])
 
-    tours = [_convert_row(LiveTour, row) for row in rows]
+    tours = [LiveTour.model_validate(row._asdict()) for row in rows]
     for tour in tours:
         tour.next_checkpoint_name = checkpoint_names[next_checkpoint_ids[tour.id]]
         tour.skipped_indexes = skipped_indexes[tour.id]
@@ -122,9 +120,9 @@ def _get_checkpoint_names(checkpoint_ids: set[UUID]) -> dict[UUID, str]:
     return {row.id: row.name for row in get_session().execute(statement)}
 
 
-def _get_skipped_indexes_by_tour() -> dict[UUID, list[int]]:
+def _get_skipped_indexes_by_tour(tour_ids: list[UUID]) -> dict[UUID, list[int]]:
     statement = select(CheckpointSkip.tour_run_id, CheckpointSkip.checkpoint_index).where(
-        CheckpointSkip.tour_run_id.in_(select(TourRun.id).where(_IS_TOUR_ACTIVE))
+        CheckpointSkip.tour_run_id.in_(tour_ids)
     )
     skipped_indexes = defaultdict(list)
     for tour_id, checkpoint_index in get_session().execute(statement):
@@ -175,10 +173,11 @@ def _list_unattended_shifts(current_time: datetime) -> list[UnattendedShift]:
 
 def _list_alerts() -> list[Alert]:
     is_urgent = Alert.type.in_([AlertType.ALARM, AlertType.WELFARE_CHECK])
-    newest_first = select(Alert).order_by(Alert.created_at.desc()).limit(_MAX_ALERT_COUNT)
+    urgent_alerts = list_rows(select(Alert).where(IS_UNCLOSED, is_urgent))
+    other_alerts = select(Alert).where(Alert.status == AlertStatus.OPEN, ~is_urgent)
     return [
-        *list_rows(newest_first.where(IS_UNCLOSED, is_urgent)),
-        *list_rows(newest_first.where(Alert.status == AlertStatus.OPEN, ~is_urgent)),
+        *sorted(urgent_alerts, key=attrgetter("created_at"), reverse=True),
+        *list_rows(other_alerts.order_by(Alert.created_at.desc()).limit(_MAX_ALERT_COUNT)),
     ]
 
 
