@@ -33,7 +33,7 @@ from watchpost.tours.models import CheckpointSkip, Scan, TourRun, TourStatus
 Schema = TypeVar("Schema", bound=BaseModel)
 
 _MAX_SCAN_COUNT = 10
-_MAX_ALERT_COUNT = 50
+_MAX_ALERT_COUNT = 25
 _IS_ENTRY_OPEN = TimeEntry.check_out_at.is_(None)
 
 _ON_DUTY_GUARD_IDS = select(TimeEntry.guard_id).where(_IS_ENTRY_OPEN)
@@ -56,7 +56,9 @@ def get_live_ops() -> LiveOps:
 
 
 def _list_as(schema: type[Schema], statement: Select[*tuple[Any, ...]]) -> list[Schema]:
-    return [schema.model_validate(row._asdict()) for row in get_session().execute(statement)]
+    result = get_session().execute(statement)
+    names = tuple(result.keys())
+    return [schema.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 
 
 def _list_guards() -> list[LiveGuard]:
@@ -100,15 +102,13 @@ def _list_tours() -> list[LiveTour]:
         .where(TourRun.status == TourStatus.ACTIVE)
         .order_by(TourRun.deadline_at)
     )
-    rows = get_session().execute(statement).all()
-    revisions = get_rows_by_id(RouteRevision, [row.route_revision_id for row in rows])
+    tours = _list_as(LiveTour, statement)
+    revisions = get_rows_by_id(RouteRevision, [tour.route_revision_id for tour in tours])
     next_checkpoint_ids = {
-        row.id: revisions[row.route_revision_id].checkpoint_ids[row.next_index] for row in rows
+        tour.id: revisions[tour.route_revision_id].checkpoint_ids[tour.next_index] for tour in tours
     }
     checkpoint_names = _get_checkpoint_names(set(next_checkpoint_ids.values()))
-    skipped_indexes = _get_skipped_indexes_by_tour([row.id for row in rows])
-
-    tours = [LiveTour.model_validate(row._asdict()) for row in rows]
+    skipped_indexes = _get_skipped_indexes_by_tour([tour.id for tour in tours])
     for tour in tours:
         tour.next_checkpoint_name = checkpoint_names[next_checkpoint_ids[tour.id]]
         tour.skipped_indexes = skipped_indexes[tour.id]

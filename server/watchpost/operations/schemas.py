@@ -40,6 +40,7 @@ class LiveTour(OutputSchema):
     guard_name: str
     site_name: str
     route_name: str
+    route_revision_id: UUID
     started_at: datetime
     next_index: int
     checkpoint_count: int

@@ -4,26 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListCard, ListItem, MapCard, MapPin } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 
-import { AgeText } from './AgeText';
 import { GuardContactButtons } from './GuardContactButtons';
-
-const COORDINATE_DIGIT_COUNT = 5;
-
-function PositionItem({ position: { lat, lng, accuracy_m: accuracy, recorded_at: recordedAt } }) {
-  const { t } = useTranslation();
-  return (
-    <ListItem
-      icon="location-outline"
-      title={`${lat.toFixed(COORDINATE_DIGIT_COUNT)}, ${lng.toFixed(COORDINATE_DIGIT_COUNT)}`}
-      subtitle={
-        <>
-          {t('alerts.detail.position')} · <AgeText instant={recordedAt} />
-          {accuracy !== null && ` · ${t('alerts.accuracy', { meters: Math.round(accuracy) })}`}
-        </>
-      }
-    />
-  );
-}
+import { PositionItem } from './PositionItem';
 
 /** Where the alert happened, and whom it concerns. */
 export function AlertFacts({ alert }) {
@@ -54,10 +36,7 @@ export function AlertFacts({ alert }) {
             }
           />
         )}
-        {position && <PositionItem position={position} />}
-        {!position && alert.type === 'alarm' && (
-          <ListItem icon="location-outline" tone="neutral" title={t('alerts.noPosition')} />
-        )}
+        {(position || alert.type === 'alarm') && <PositionItem position={position} />}
         {alert.due_at && (
           <ListItem
             icon="time-outline"

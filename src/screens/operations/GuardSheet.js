@@ -4,38 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconTile, ListCard, ListItem, Pill, Row, Sheet } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { listLocatedGuards } from '../../lib/liveOps';
-import { AgeText } from '../alerts/AgeText';
 import { CallButton } from '../alerts/CallButton';
+import { PositionItem } from '../alerts/PositionItem';
 
 import { TourRow } from './TourRow';
 import { useCachedLiveOps } from './useLiveOps';
-
-function PositionItem({ position }) {
-  const { t } = useTranslation();
-  if (!position) {
-    return (
-      <ListItem
-        icon="location-outline"
-        tone="neutral"
-        title={t('alerts.noPosition')}
-        subtitle={t('operations.guard.noPositionHint')}
-      />
-    );
-  }
-  const accuracy = position.accuracy_m;
-  return (
-    <ListItem
-      icon="location-outline"
-      title={t('alerts.detail.position')}
-      subtitle={
-        <>
-          <AgeText instant={position.recorded_at} />
-          {accuracy !== null && ` · ${t('alerts.accuracy', { meters: Math.round(accuracy) })}`}
-        </>
-      }
-    />
-  );
-}
 
 /** Renders nothing once the guard has checked out. */
 export function GuardSheet({ guardId, onClose }) {

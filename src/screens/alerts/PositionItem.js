@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListItem } from '../../components';
+
+import { AgeText } from './AgeText';
+
+const COORDINATE_DIGIT_COUNT = 5;
+
+/** A guard's coordinates, to pass on by phone, with their age. `position` may be missing. */
+export function PositionItem({ position }) {
+  const { t } = useTranslation();
+  if (!position) {
+    return (
+      <ListItem
+        icon="location-outline"
+        tone="neutral"
+        title={t('alerts.noPosition')}
+        subtitle={t('alerts.noPositionHint')}
+      />
+    );
+  }
+
+  const { lat, lng, accuracy_m: accuracy, recorded_at: recordedAt } = position;
+  return (
+    <ListItem
+      icon="location-outline"
+      title={`${lat.toFixed(COORDINATE_DIGIT_COUNT)}, ${lng.toFixed(COORDINATE_DIGIT_COUNT)}`}
+      subtitle={
+        <>
+          {t('alerts.detail.position')} · <AgeText instant={recordedAt} />
+          {accuracy !== null && ` · ${t('alerts.accuracy', { meters: Math.round(accuracy) })}`}
+        </>
+      }
+    />
+  );
+}
