@@ -1,19 +1,18 @@
 """Times are company-local, as `2027-01-04 08:00`. The week before `START_TIME` is `LAST_WEEK`."""
 
 from tests.support.clock import parse_local_time
-from tests.support.companies import SITE_POSITION
+from tests.support.field import check_in, check_out
 from tests.support.scheduling import add_shift
 
 LAST_WEEK = {"from_date": "2027-01-04", "to_date": "2027-01-10"}
 
 
 def record_check_in(guard, shift, occurred_at=None, **fields):
-    payload = {"shift_id": shift["id"], "occurred_at": occurred_at or shift["start_at"]}
-    return guard.apply_item("check_in", **payload | SITE_POSITION | fields)
+    return check_in(guard, shift, occurred_at=occurred_at or shift["start_at"], **fields)
 
 
 def record_check_out(guard, entry_id, local_time):
-    guard.apply_item("check_out", time_entry_id=entry_id, occurred_at=parse_local_time(local_time))
+    check_out(guard, entry_id, occurred_at=parse_local_time(local_time))
 
 
 def open_entry(company, start="2027-01-04 08:00", end="16:00", **check_in_fields):
@@ -25,7 +24,7 @@ def work_shift(company, start="2027-01-04 08:00", end="16:00", guard=None, **shi
     guard = guard or company.guard
     shift = add_shift(company, start, end, guard_id=guard.id, **shift_fields)
     entry_id = record_check_in(guard, shift)
-    guard.apply_item("check_out", time_entry_id=entry_id, occurred_at=shift["end_at"])
+    check_out(guard, entry_id, occurred_at=shift["end_at"])
     return entry_id
 
 

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Form, QueryState, Screen, SubmitButton, TextField } from '../../components';
+import { Banner, Form, QueryState, Screen, SubmitButton, TextField } from '../../components';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { MINUTE_MS, toEpochMs } from '../../lib/time';
 
 import { EntryTimeFields } from './EntryTimeFields';
 import { useCorrectionForm, useCorrectionSubject } from './useCorrectionForm';
@@ -8,6 +10,7 @@ import { useCorrectionForm, useCorrectionSubject } from './useCorrectionForm';
 function CorrectionForm({ shift, entry }) {
   const { t } = useTranslation();
   const form = useCorrectionForm({ shift, entry });
+  const hasShiftEnded = toEpochMs(shift.end_at) <= useCurrentTime(MINUTE_MS);
   return (
     <Screen
       isModal
@@ -15,6 +18,7 @@ function CorrectionForm({ shift, entry }) {
       footer={<SubmitButton form={form} label={t('timesheets.correction.submit')} />}
     >
       <Form form={form}>
+        {!entry && !hasShiftEnded && <Banner message={t('timesheets.correction.stillRunning')} />}
         <EntryTimeFields shift={shift} isOpen={entry?.check_out_at === null} />
         <TextField
           name="reason"
