@@ -2,9 +2,8 @@ from datetime import datetime, timedelta
 
 from watchpost.core.jobs import Job, process_due_rows
 from watchpost.timekeeping import overdue_service
-from watchpost.timekeeping.models import TimeEntry
+from watchpost.timekeeping.models import CHECK_OUT_OVERDUE_DELAY, TimeEntry
 from watchpost.timekeeping.queries import select_entries_open_after_end
-from watchpost.timekeeping.service import CHECK_OUT_OVERDUE_DELAY
 
 CHECK_OUT_REMINDER_DELAY = timedelta(minutes=30)
 

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -6,6 +6,8 @@ from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from watchpost.core.models import Base, CompanyRow, reference
+
+CHECK_OUT_OVERDUE_DELAY = timedelta(hours=2)
 
 
 class TimeEntryFlag(StrEnum):

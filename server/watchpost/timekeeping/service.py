@@ -1,6 +1,6 @@
 """Opens and closes time entries. The workflows `check_in` and `check_out` call these."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from flask_babel import gettext as _
@@ -16,13 +16,11 @@ from watchpost.timekeeping.flags import (
     list_position_flags,
     remove_flag,
 )
-from watchpost.timekeeping.models import TimeEntry, TimeEntryFlag
+from watchpost.timekeeping.models import CHECK_OUT_OVERDUE_DELAY, TimeEntry, TimeEntryFlag
 from watchpost.timekeeping.plan_queries import ShiftPlan
 from watchpost.timekeeping.queries import find_open_entry
 from watchpost.timekeeping.schemas import CheckInPayload, CheckOutPayload
 from watchpost.timesheets.period_queries import check_period_unlocked
-
-CHECK_OUT_OVERDUE_DELAY = timedelta(hours=2)
 
 
 def open_entry(
