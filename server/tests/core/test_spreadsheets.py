@@ -1,4 +1,5 @@
 import csv
+from decimal import Decimal
 from io import BytesIO, StringIO
 
 import pytest
@@ -26,6 +27,10 @@ def test_unescaping_restores_csv_text(app, text):
     [[cell]] = csv.reader(StringIO(write_csv_row(app, "en", [text])))
 
     assert unescape_csv_text(cell) == text
+
+
+def test_csv_keeps_every_digit_of_decimal(app):
+    assert write_csv_row(app, "de", [Decimal("-9.971234")]) == '"-9,971234"\r\n'
 
 
 def test_xlsx_drops_control_characters():

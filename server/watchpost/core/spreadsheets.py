@@ -4,6 +4,7 @@ import csv
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from decimal import Decimal
 from enum import StrEnum
 from io import BytesIO, StringIO
 
@@ -17,8 +18,11 @@ from openpyxl.worksheet._write_only import WriteOnlyWorksheet
 
 from watchpost.core.languages import Language
 
-CellValue = str | int | float | date | datetime | None
-"""A `datetime` is written as its wall-clock time, so convert it to the company's zone first."""
+CellValue = str | int | float | Decimal | date | datetime | None
+"""A `float` shows two decimals, and a `Decimal` all of its digits.
+
+A `datetime` is written as its wall-clock time, so convert it to the company's zone first.
+"""
 
 _FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 _TEXT_MARKER = "'"
@@ -113,6 +117,8 @@ def _format_csv_value(value: CellValue, decimal_separator: str) -> str:
             return _TEXT_MARKER + value if _looks_like_formula(value) else value
         case float():
             return f"{value:.2f}".replace(".", decimal_separator)
+        case Decimal():
+            return f"{value:f}".replace(".", decimal_separator)
         case datetime():
             return value.strftime("%Y-%m-%d %H:%M:%S")
         case _:
