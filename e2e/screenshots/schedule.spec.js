@@ -40,7 +40,7 @@ test('an empty schedule', async ({ company, openPhone }) => {
   await expect(getButton(page, /^Site:/)).toBeVisible();
   await captureScreen(page, 'shift-form-new', { isMainScreen: true });
   await page.getByRole('switch', { name: 'Repeat' }).click();
-  await page.getByRole('checkbox', { name: 'Wed' }).click();
+  await page.getByRole('checkbox', { name: 'Wednesday' }).click();
   await getButton(page, /^Until:/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'shift-form-repeat');
 });

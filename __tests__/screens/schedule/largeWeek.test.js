@@ -13,7 +13,7 @@ import {
 import { createCompany } from '../../support/server';
 
 const SITE_COUNT = 50;
-const GUARDS_PER_SITE = 4;
+const GUARD_INITIALS = ['A', 'B', 'C', 'D'];
 const WORKDAYS = [0, 1, 2, 3, 4];
 const MAX_MOUNTED_ROW_COUNT = 20;
 const BLOCK_LABEL = /08:00 – 16:00/;
@@ -25,7 +25,7 @@ async function addStaffedSite(clientId, siteIndex) {
   const { api } = company.admin;
   const name = `Site ${String(siteIndex).padStart(2, '0')}`;
   const site = await company.addSite({ client_id: clientId, name });
-  for (const initial of 'ABCD'.slice(0, GUARDS_PER_SITE)) {
+  for (const initial of GUARD_INITIALS) {
     const guard = await api.post('/users', {
       email: `${randomUUID()}@example.com`,
       role: 'guard',
@@ -60,11 +60,11 @@ beforeEach(async () => {
   await screen.findByText('Publish 1000 drafts');
 });
 
-it('mounts only the first of 50 sites', () => {
+it('mounts only the visible rows of 50 sites', () => {
   expect(screen.getAllByTestId('schedule-row').length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 });
 
-it('mounts only the first of 200 guards', () => {
+it('mounts only the visible lanes of 200 guards', () => {
   fireEvent.press(screen.getByLabelText(/^Monday/));
 
   expect(screen.getAllByTestId('schedule-row').length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);

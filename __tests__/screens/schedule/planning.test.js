@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
 
 import { fillField, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
@@ -58,7 +60,7 @@ describe('the Schedule tab', () => {
     await screen.findByLabelText(/12:00 – 20:00/);
 
     await pressControl('More actions');
-    fireEvent.press(await screen.findByText('Copy to next week'));
+    await pressControl(/Copy to next week/);
 
     expect(await screen.findByText(/^This overlaps another shift of Jonas/)).toBeOnTheScreen();
   });
@@ -69,7 +71,7 @@ describe('the Schedule tab', () => {
 
     await pressControl('Filters');
     await pressControl('Site');
-    fireEvent.press(await screen.findByRole('radio', { name: /Linden Clinic/ }));
+    await pressControl(/Linden Clinic/, 'radio');
 
     expect(screen.queryByText(site.name)).toBeNull();
   });
@@ -90,7 +92,7 @@ describe('the shift form', () => {
   it('repeats a shift on the chosen weekdays', async () => {
     await openNewShift({ isRepeated: true, until_date: getWeekDate(NEXT_MONDAY + 6) });
 
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Wed' }));
+    await pressControl('Wednesday', 'checkbox');
     await pressControl('Save draft');
 
     await screen.findByText('2 shifts added');
@@ -119,9 +121,9 @@ describe('the shift form', () => {
     const shift = await addShift(getShiftTimes(NEXT_MONDAY, '08:00', '16:00'));
     await openRoute('ShiftForm', { shiftId: shift.id });
 
-    fireEvent.press(await screen.findByText('Cancel shift'));
+    await pressControl('Cancel shift');
     await screen.findByText('Cancel this shift?');
-    fireEvent.press(screen.getByLabelText('Cancel shift'));
+    await pressControl('Cancel shift');
 
     await screen.findByText('Shift cancelled');
     expect(await listShifts()).toMatchObject([{ status: 'cancelled' }]);
@@ -131,13 +133,13 @@ describe('the shift form', () => {
     const shift = await addShift({ start_at: getTimestamp(-60), end_at: getTimestamp(60) });
     const position = { lat: site.lat, lng: site.lng, accuracy_m: 5 };
     const payload = { shift_id: shift.id, occurred_at: getTimestamp(), ...position };
-    const items = [{ id: shift.id, type: 'check_in', payload }];
+    const items = [{ id: randomUUID(), type: 'check_in', payload }];
     await guard.api.post('/sync', { sent_at: getTimestamp(), items });
     await openRoute('ShiftForm', { shiftId: shift.id });
 
-    fireEvent.press(await screen.findByText('Hand over'));
+    await pressControl('Hand over');
     await screen.findByText('Hand over the rest of this shift?');
-    fireEvent.press(screen.getByLabelText('Hand over'));
+    await pressControl('Hand over');
 
     expect(await screen.findByLabelText('Guard: Open shift')).toBeOnTheScreen();
   });

@@ -111,3 +111,13 @@ def test_list_runs_no_query_per_shift(app, company, role, path):
         add_shift(company, f"2027-01-{day} 08:00", "16:00", site_id=company.create_site()["id"])
 
     assert count_queries() == single_shift_count
+
+
+def test_schedule_marks_unconfirmed_change(company, admin):
+    changed_shift = add_shift(company, "2027-01-12 08:00", "16:00")
+    add_shift(company, "2027-01-13 08:00", "16:00")
+    admin.update_row(f"/shifts/{changed_shift['id']}", notes="Use Gate B")
+
+    shifts = admin.get_row("/schedule", **WEEK)["shifts"]
+
+    assert [shift["needs_confirmation"] for shift in shifts] == [True, False]

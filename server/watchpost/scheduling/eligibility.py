@@ -125,8 +125,7 @@ def is_eligible(calendar: GuardCalendar, slot: Slot, rules: WorkRules) -> bool:
 
 
 def get_planned_time(calendar: GuardCalendar, interval: Interval) -> timedelta:
-    overlaps = (get_overlap((slot.start_at, slot.end_at), interval) for slot in calendar.slots)
-    return sum(overlaps, timedelta())
+    return _sum_time(calendar.slots, interval)
 
 
 def list_weeks(interval: Interval, rules: WorkRules) -> list[Interval]:
@@ -139,10 +138,14 @@ def list_weeks(interval: Interval, rules: WorkRules) -> list[Interval]:
     return [first_week, _get_week(last_date, rules)]
 
 
-def get_weekly_total(calendar: GuardCalendar, slot: Slot, week: Interval) -> timedelta:
-    """Returns the guard's planned time inside `week`, `slot` included."""
-    slots = [slot, *calendar.list_other_slots(slot, week)]
-    return sum((get_overlap((item.start_at, item.end_at), week) for item in slots), timedelta())
+def _sum_time(slots: Sequence[Slot], interval: Interval) -> timedelta:
+    """Returns the time of `slots` that lies inside `interval`."""
+    total = timedelta()
+    for _shift_id, _site_id, start_at, end_at in slots:
+        # Few slots need clipping, and this loop dominates the cost of a week's warnings.
+        is_inside = interval[0] <= start_at and end_at <= interval[1]
+        total += end_at - start_at if is_inside else get_overlap((start_at, end_at), interval)
+    return total
 
 
 @lru_cache(maxsize=4096)
@@ -182,7 +185,8 @@ def _find_rest_after(calendar: GuardCalendar, slot: Slot, limit: timedelta) -> t
 
 def _find_excess_hours(calendar: GuardCalendar, slot: Slot, rules: WorkRules) -> Finding | None:
     for week in list_weeks((slot.start_at, slot.end_at), rules):
-        total = get_weekly_total(calendar, slot, week)
+        slots = [slot, *calendar.list_other_slots(slot, week)]
+        total = _sum_time(slots, week)
         if total > rules.weekly_limit:
             return Finding(FindingCode.WEEKLY_HOURS, duration=total)
     return None

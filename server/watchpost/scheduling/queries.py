@@ -100,7 +100,8 @@ def serialize_shifts(actor: Actor, shifts: Sequence[Shift]) -> Sequence[ShiftSum
 def serialize_guard_shifts(shifts: Sequence[Shift]) -> list[GuardShiftOut]:
     sites = get_rows_by_id(Site, _list_referenced_ids(shifts, "site_id"))
     routes = get_rows_by_id(Route, _list_referenced_ids(shifts, "route_id"))
-    names = {str(row_id): row.name for row_id, row in [*sites.items(), *routes.items()]}
+    names = {str(site.id): site.name for site in sites.values()}
+    names |= {str(route.id): route.name for route in routes.values()}
     return [
         GuardShiftOut(
             **{name: getattr(shift, name) for name in ShiftOut.model_fields},

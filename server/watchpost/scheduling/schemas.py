@@ -193,7 +193,7 @@ class BulkResultOut(OutputSchema):
 
 class ScheduleShift(ShiftSummary):
     needs_confirmation: bool
-    warnings: list[FindingCode]
+    warnings: list[FindingCode] = Field(default_factory=list)
 
 
 class ScheduleSite(OutputSchema):

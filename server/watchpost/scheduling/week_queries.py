@@ -3,10 +3,10 @@
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import date, timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from pydantic import TypeAdapter
+from sqlalchemy import Text, cast, select, type_coerce
 
 from watchpost.accounts.models import Role, User
 from watchpost.core.database import get_session
@@ -27,11 +27,20 @@ from watchpost.scheduling.schemas import (
     ScheduleOut,
     ScheduleShift,
     ScheduleSite,
-    ShiftSummary,
 )
 from watchpost.sites.models import Client, Site
 
-_SHIFT_COLUMNS = [getattr(Shift, name) for name in [*ShiftSummary.model_fields, "previous_values"]]
+_ID_NAMES = ("id", "site_id", "route_id", "guard_id")
+_SHIFT_COLUMNS = [
+    # Pydantic parses the stored ids several times faster than SQLAlchemy's Uuid type does.
+    *(type_coerce(getattr(Shift, name), Text).label(name) for name in _ID_NAMES),
+    Shift.start_at,
+    Shift.end_at,
+    Shift.status,
+    Shift.updated_at,
+    (cast(Shift.previous_values, Text) != "{}").label("needs_confirmation"),
+]
+_SHIFT_LIST = TypeAdapter(list[ScheduleShift])
 
 
 def get_schedule(week_start: date) -> ScheduleOut:
@@ -44,7 +53,9 @@ def get_schedule(week_start: date) -> ScheduleOut:
         .where(Shift.status != ShiftStatus.CANCELLED)
         .order_by(Shift.start_at, Shift.id)
     )
-    shifts = [_serialize_shift(row) for row in get_session().execute(statement)]
+    result = get_session().execute(statement)
+    names = list(result.keys())
+    shifts = _SHIFT_LIST.validate_python([dict(zip(names, row, strict=True)) for row in result])
     _add_warnings(shifts, week, rules)
     leave = list_rows(select_approved_leave(context_interval, rules))
     return ScheduleOut(
@@ -55,32 +66,21 @@ def get_schedule(week_start: date) -> ScheduleOut:
     )
 
 
-def _serialize_shift(row: Row[Any]) -> ScheduleShift:
-    fields = row._asdict()
-    return ScheduleShift(
-        needs_confirmation=bool(fields.pop("previous_values")), warnings=[], **fields
-    )
-
-
 def _add_warnings(shifts: Sequence[ScheduleShift], week: Interval, rules: WorkRules) -> None:
     calendars: dict[UUID, GuardCalendar] = defaultdict(GuardCalendar)
-    assignments = [
-        (
-            shift,
-            calendars[shift.guard_id],
-            Slot(shift.id, shift.site_id, shift.start_at, shift.end_at),
-        )
-        for shift in shifts
-        if shift.guard_id
-    ]
-    for _shift, calendar, slot in assignments:
-        calendar.add_slot(slot)
+    assignments = []
+    for shift in shifts:
+        if shift.guard_id:
+            calendar = calendars[shift.guard_id]
+            slot = Slot(shift.id, shift.site_id, shift.start_at, shift.end_at)
+            calendar.add_slot(slot)
+            assignments.append((shift, calendar, slot))
     add_availability_and_licences(
         calendars, list(calendars), get_context_interval(week, rules), rules
     )
     for shift, calendar, slot in assignments:
         if shift.status in UNSTARTED_STATUSES and slot.end_at > week[0] and slot.start_at < week[1]:
-            shift.warnings = [finding.code for finding in list_warnings(calendar, slot, rules)]
+            shift.warnings.extend(finding.code for finding in list_warnings(calendar, slot, rules))
 
 
 def _list_sites(used_ids: Collection[UUID]) -> list[ScheduleSite]:

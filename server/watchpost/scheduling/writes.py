@@ -73,7 +73,7 @@ def _track_confirmation(
 
 
 def _serialize_values(values: ShiftValues) -> dict[str, Any]:
-    return to_jsonable_python(get_field_values(values))
+    return dict(to_jsonable_python(get_field_values(values)))
 
 
 def _build_overrides(

@@ -16,9 +16,9 @@ const DEFAULT_DURATION_MS = 8 * HOUR_MS;
 const MAX_DURATION_MS = 16 * HOUR_MS;
 /** The axis runs into the next morning, so that a night shift is one block. */
 const NEXT_DAY_MS = 8 * HOUR_MS;
-const TICK_TIMES = ['00:00', '04:00', '08:00', '12:00', '16:00', '20:00'];
+const TICK_TIMES = ['00:00', '03:00', '06:00', '09:00', '12:00', '15:00', '18:00', '21:00'];
 const MORNING_TIME = '06:00';
-const VISIBLE_PAST_MS = 3 * HOUR_MS;
+const VISIBLE_PAST_MS = 2 * HOUR_MS;
 
 const MIN_HOUR_WIDTH = 20;
 const MIN_BLOCK_WIDTH = 24;
@@ -145,7 +145,9 @@ export function createDayLayout({ schedule, date, openedAt, timeZone, viewportWi
     return propose(row, fields, Math.min(originMs, otherMs), Math.max(originMs, otherMs));
   }
 
-  const initialX = axis.getX(getFirstVisibleInstant(date, openedAt, timeZone)) - axis.labelWidth;
+  const ticks = listTicks(date, axis, timeZone);
+  const firstVisibleX = axis.getX(getFirstVisibleInstant(date, openedAt, timeZone));
+  const initialX = ticks.filter((tick) => tick.x <= firstVisibleX).pop().x - axis.labelWidth;
   return {
     rows,
     height,
@@ -154,7 +156,7 @@ export function createDayLayout({ schedule, date, openedAt, timeZone, viewportWi
     stepWidth: axis.stepWidth,
     pinnedWidth: axis.labelWidth,
     initialScrollX: clamp(initialX, 0, axis.width - viewportWidth),
-    ticks: listTicks(date, axis, timeZone),
+    ticks,
     getX: axis.getX,
     proposeMove,
     proposeNewShifts,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, IconButton, QueryState, Row, Screen } from '../../components';
+import { EmptyState, IconButton, QueryState, Screen } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { NO_FILTERS } from '../../lib/schedule/shifts';
 
@@ -10,36 +10,11 @@ import { EmptyWeekCard } from './EmptyWeekCard';
 import { NoSitesState } from './NoSitesState';
 import { ScheduleBoard } from './ScheduleBoard';
 import { ScheduleFilters } from './ScheduleFilters';
+import { ScheduleFooter } from './ScheduleFooter';
 import { ScheduleMenu } from './ScheduleMenu';
 import { ScheduleToolbar } from './ScheduleToolbar';
 import { useSchedule } from './useSchedule';
 import { useWeekActions } from './useWeekActions';
-
-function WeekButtons({ summary: { openCount, draftCount }, actions }) {
-  const { t } = useTranslation();
-  return (
-    <Row>
-      <Button
-        variant="secondary"
-        icon="flash-outline"
-        label={t('schedule.fillOpenShifts')}
-        isDisabled={openCount === 0}
-        onPress={actions.fillOpenShifts}
-        flex
-      />
-      <Button
-        label={
-          draftCount === 0
-            ? t('schedule.publish.none')
-            : t('schedule.publish.action', { count: draftCount })
-        }
-        isDisabled={draftCount === 0}
-        onPress={actions.publishDrafts}
-        flex
-      />
-    </Row>
-  );
-}
 
 function ScheduleContent({ state }) {
   const { t } = useTranslation();
@@ -72,21 +47,6 @@ function ScheduleContent({ state }) {
   );
 }
 
-function EmptyWeekButtons({ actions }) {
-  const { t } = useTranslation();
-  return (
-    <Row>
-      <Button
-        variant="secondary"
-        label={t('schedule.menu.copyPrevious')}
-        onPress={actions.copyPreviousWeek}
-        flex
-      />
-      <Button label={t('schedule.addShift')} onPress={actions.addShift} flex />
-    </Row>
-  );
-}
-
 export function ScheduleScreen() {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
@@ -95,7 +55,6 @@ export function ScheduleScreen() {
   const [areFiltersShown, setAreFiltersShown] = useState(false);
   const { week, query, schedule, summary, filters } = state;
   const { bulkResult } = actions;
-  const Buttons = summary.shiftCount > 0 ? WeekButtons : EmptyWeekButtons;
 
   return (
     <Screen
@@ -125,7 +84,7 @@ export function ScheduleScreen() {
           )}
         </>
       }
-      footer={schedule?.sites.length > 0 && <Buttons summary={summary} actions={actions} />}
+      footer={schedule?.sites.length > 0 && <ScheduleFooter summary={summary} actions={actions} />}
     >
       <QueryState query={{ ...query, data: schedule }}>
         {() => <ScheduleContent state={state} />}

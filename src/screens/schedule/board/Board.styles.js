@@ -35,7 +35,13 @@ export const createBoardStyles = ({ colors, radius, shadows, size, spacing }) =>
     borderColor: colors.border,
   },
 
-  tick: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  tick: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingLeft: spacing.xs,
+  },
   gridLine: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.border },
   midnightLine: { width: spacing.xxs },
   currentTimeLine: { width: spacing.xxs, backgroundColor: colors.primary },

@@ -1,14 +1,34 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, Field, FilterChip, Row, SwitchField } from '../../../components';
+import { DateField, Field, Row, SwitchField, Text, Touchable } from '../../../components';
 import { useCompany } from '../../../hooks/useCompany';
 import { useFormat } from '../../../hooks/useFormat';
 import { addDaysToDate, getWeekDates, getWeekday } from '../../../lib/time';
+import { useStyles } from '../../../theme';
+
+import { createStyles } from './RepeatFields.styles';
+
+function WeekdayToggle({ weekday, isChecked, onPress }) {
+  const styles = useStyles(createStyles);
+  const { formatWeekday } = useFormat();
+  return (
+    <Touchable
+      role="checkbox"
+      label={formatWeekday(weekday)}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.weekday, isChecked && styles.checkedWeekday]}
+    >
+      <Text variant="label" color={isChecked ? 'onPrimary' : 'text'} numberOfLines={1}>
+        {formatWeekday(weekday, 'weekdayShort')}
+      </Text>
+    </Touchable>
+  );
+}
 
 function WeekdaysField({ date }) {
   const { t } = useTranslation();
-  const { formatWeekday } = useFormat();
   const { field, fieldState } = useController({ name: 'weekdays' });
   const weekdays = getWeekDates(date, useCompany().first_weekday).map(getWeekday);
 
@@ -19,12 +39,12 @@ function WeekdaysField({ date }) {
 
   return (
     <Field label={t('schedule.repeat.weekdays')} error={fieldState.error}>
-      <Row gap="xs" wrap>
+      <Row gap="xxs">
         {weekdays.map((weekday) => (
-          <FilterChip
+          <WeekdayToggle
             key={weekday}
-            label={formatWeekday(weekday, 'weekdayShort')}
-            isSelected={field.value.includes(weekday)}
+            weekday={weekday}
+            isChecked={field.value.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
           />
         ))}

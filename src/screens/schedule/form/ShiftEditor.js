@@ -9,6 +9,7 @@ import {
   SubmitButton,
   TextField,
 } from '../../../components';
+import { hasStarted } from '../../../lib/schedule/shifts';
 import { BulkResultSheet } from '../BulkResultSheet';
 import { NoSitesState } from '../NoSitesState';
 
@@ -64,6 +65,9 @@ export function ShiftEditor({ shift, initialValues, reloadShift }) {
       <Form form={form}>
         {isStale && <Banner tone="warning" message={t('schedule.form.stale')} />}
         {shift && <ShiftStatus shift={shift} />}
+        {shift && hasStarted(shift) && (
+          <Banner icon="lock-closed-outline" message={t('schedule.form.started')} />
+        )}
         <SiteFields sites={schedule.sites} values={values} />
         <TimeFields values={values} times={times} />
         <GuardField schedule={schedule} shift={shift} times={times} findings={findings} />

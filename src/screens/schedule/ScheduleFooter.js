@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row } from '../../components';
+
+function WeekButtons({ summary: { openCount, draftCount }, actions }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Button
+        variant="secondary"
+        icon="flash-outline"
+        label={t('schedule.fillOpenShifts')}
+        isDisabled={openCount === 0}
+        onPress={actions.fillOpenShifts}
+        flex
+      />
+      <Button
+        label={
+          draftCount === 0
+            ? t('schedule.publish.none')
+            : t('schedule.publish.action', { count: draftCount })
+        }
+        isDisabled={draftCount === 0}
+        onPress={actions.publishDrafts}
+        flex
+      />
+    </Row>
+  );
+}
+
+function EmptyWeekButtons({ actions }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Button
+        variant="secondary"
+        label={t('schedule.menu.copyPrevious')}
+        onPress={actions.copyPreviousWeek}
+        flex
+      />
+      <Button label={t('schedule.addShift')} onPress={actions.addShift} flex />
+    </Row>
+  );
+}
+
+export function ScheduleFooter({ summary, actions }) {
+  return summary.shiftCount > 0 ? (
+    <WeekButtons summary={summary} actions={actions} />
+  ) : (
+    <EmptyWeekButtons actions={actions} />
+  );
+}
