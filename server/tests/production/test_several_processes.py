@@ -9,7 +9,9 @@ from dev.accounts import TEST_PASSWORD
 from tests.support.databases import POSTGRESQL_URL
 from tests.support.local_servers import LOOPBACK
 from tests.support.production import wait_until
+from tests.support.reports import walk_tour
 from tests.support.tcp_proxy import TcpProxy
+from watchpost.reports.jobs import REPORT_INTERVAL_SECONDS
 
 REDIS_URL = os.environ.get("TEST_REDIS_URL")
 
@@ -112,3 +114,17 @@ def test_events_resume_after_redis_outage(start_servers, redis_proxy, admin, gua
         redis_proxy.restore()
 
         assert wait_for_event(events, "company:changed", rename_company)
+
+
+def test_each_report_happens_once(start_servers, company, admin, clock):
+    client_user = company.client_user
+    clock.advance(days=-2)
+    walk_tour(company)
+
+    start_servers()
+
+    wait_until(lambda: client_user.list_rows("/notifications"))
+    # Both processes run the report job within one interval.
+    time.sleep(REPORT_INTERVAL_SECONDS)
+    reports = admin.list_rows("/reports", include_superseded=True)
+    assert (len(reports), len(client_user.list_rows("/notifications"))) == (1, 1)
