@@ -614,6 +614,71 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "patrol_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("range_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("range_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stored_name", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("generated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tour_count", sa.Integer(), nullable=False),
+        sa.Column("scan_percent", sa.Integer(), nullable=True),
+        sa.Column("incident_count", sa.Integer(), nullable=False),
+        sa.Column("content_digest", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=True),
+        sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("requested_by", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["client_id", "company_id"],
+            ["clients.id", "clients.company_id"],
+            name=op.f("fk_patrol_reports_client_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_patrol_reports_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_patrol_reports_requested_by_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_patrol_reports_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_patrol_reports")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_patrol_reports_id_company_id")),
+        sa.UniqueConstraint(
+            "site_id", "date", "revision", name=op.f("uq_patrol_reports_site_id_date_revision")
+        ),
+    )
+    with op.batch_alter_table("patrol_reports", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_patrol_reports_client_id_date_generated_at_id"),
+            ["client_id", "date", "generated_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_patrol_reports_company_id_date_generated_at_id"),
+            ["company_id", "date", "generated_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_patrol_reports_email_due_at"), ["email_due_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_patrol_reports_expires_at"), ["expires_at"], unique=False
+        )
+
+    op.create_table(
         "pay_periods",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -645,6 +710,32 @@ def upgrade() -> None:
     with op.batch_alter_table("pay_periods", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_pay_periods_company_id_end_at"), ["company_id", "end_at"], unique=False
+        )
+
+    op.create_table(
+        "report_tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_report_tasks_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_report_tasks_site_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_tasks")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_report_tasks_id_company_id")),
+    )
+    with op.batch_alter_table("report_tasks", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_report_tasks_due_at"), ["due_at"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_report_tasks_site_id_date"), ["site_id", "date"], unique=False
         )
 
     op.create_table(
@@ -1912,11 +2003,6 @@ def upgrade() -> None:
             ["company_id", "created_at", "id"],
             unique=False,
         )
-        batch_op.create_index(
-            batch_op.f("ix_alerts_company_id_status_created_at"),
-            ["company_id", "status", "created_at"],
-            unique=False,
-        )
         batch_op.create_index(batch_op.f("ix_alerts_escalate_at"), ["escalate_at"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_alerts_guard_id_type_status"),
@@ -1928,6 +2014,16 @@ def upgrade() -> None:
             batch_op.f("ix_alerts_site_id_created_at"), ["site_id", "created_at"], unique=False
         )
         batch_op.create_index(
+            batch_op.f("ix_alerts_status_company_id_created_at"),
+            ["status", "company_id", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_alerts_timer_id_occurred_at"), ["timer_id", "occurred_at"], unique=False
         )
         batch_op.create_index(batch_op.f("ix_alerts_tour_run_id"), ["tour_run_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_alerts_type_status_company_id"),
+            ["type", "status", "company_id"],
+            unique=False,
+        )
