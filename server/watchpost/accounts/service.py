@@ -1,6 +1,6 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from flask_babel import gettext as _
 from sqlalchemy import delete, select, update
@@ -9,12 +9,12 @@ from watchpost.accounts.actor import Actor
 from watchpost.accounts.models import ALL_ROLES, Company, Device, MailCode, Role, User
 from watchpost.accounts.queries import get_company, list_planner_ids, list_user_ids
 from watchpost.accounts.schemas import CompanyUpdate, MeUpdate, UserCreate, UserUpdate
+from watchpost.accounts.validation import UserChecker
 from watchpost.core.clock import get_current_time
 from watchpost.core.database import get_company_id, get_session
 from watchpost.core.errors import ForbiddenError, RuleError
 from watchpost.core.events import emit_after_commit, stop_events_after_commit
-from watchpost.core.rows import add_row, find_row, get_row, list_rows, lock_row, update_row
-from watchpost.sites.models import Client
+from watchpost.core.rows import add_rows, get_row, lock_row, update_row
 
 _PRESENCE_DURATION = timedelta(seconds=25)
 
@@ -38,12 +38,17 @@ def update_me(actor: Actor, body: MeUpdate) -> User:
 
 
 def create_user(body: UserCreate) -> User:
+    return create_users([body])[0]
+
+
+def create_users(bodies: Sequence[UserCreate]) -> list[User]:
     _lock_staff()
-    user = User(**body.model_dump())
-    _validate_user(user)
-    add_row(user)
-    emit_user_changed(user)
-    return user
+    users = [User(id=uuid4(), **body.model_dump()) for body in bodies]
+    _validate_users(users)
+    add_rows(users)
+    payload = {"user_id": users[0].id} if len(users) == 1 else {}
+    emit_after_commit("user:changed", payload, list_planner_ids())
+    return users
 
 
 def update_user(user_id: UUID, body: UserUpdate) -> User:
@@ -59,7 +64,7 @@ def update_user(user_id: UUID, body: UserUpdate) -> User:
 
     with get_session().no_autoflush:
         update_row(user, changes)
-        _validate_user(user)
+        _validate_users([user])
     if not user.active:
         revoke_access(user)
     emit_user_changed(user)
@@ -116,47 +121,8 @@ def _reset_invitation(user: User) -> None:
     user.invitation_sent_at = None
 
 
-def _validate_user(user: User) -> None:
-    _check_email_unused(user)
-    if (user.role == Role.CLIENT) != (user.client_id is not None):
-        raise RuleError(
-            "invalid_client",
-            _("Client users need a client, and staff cannot have one."),
-            f"role={user.role} does not match client_id={user.client_id}",
-            field="client_id",
-        )
-    if user.client_id:
-        get_row(Client, user.client_id)
-    elif user.employee_number is None:
-        user.employee_number = _get_next_employee_number()
-    else:
-        _check_employee_number_unused(user)
-
-
-def _check_email_unused(user: User) -> None:
-    # E-mail addresses are unique across companies. A Core statement is not scoped to one.
-    users = User.__table__
-    owner_id = get_session().scalar(select(users.c.id).where(users.c.email == user.email))
-    if owner_id not in (None, user.id):
-        raise RuleError(
-            "email_taken",
-            _("This e-mail address already has an account."),
-            "email belongs to another user",
-            field="email",
-        )
-
-
-def _check_employee_number_unused(user: User) -> None:
-    owner = find_row(select(User).where(User.employee_number == user.employee_number))
-    if owner and owner is not user:
-        raise RuleError(
-            "employee_number_taken",
-            _("%(name)s already has this employee number.", name=owner.full_name),
-            f"employee_number={user.employee_number!r} belongs to user_id={owner.id}",
-            field="employee_number",
-        )
-
-
-def _get_next_employee_number() -> str:
-    numbers = list_rows(select(User.employee_number))
-    return str(max((int(text) for text in numbers if text and text.isdecimal()), default=1000) + 1)
+def _validate_users(users: Sequence[User]) -> None:
+    checker = UserChecker(users)
+    for user in users:
+        checker.accept_user(user)
+    checker.assign_employee_numbers(users)

@@ -1,12 +1,10 @@
-import re
+from collections.abc import Sequence
 
-from flask_babel import gettext as _
 from sqlalchemy import delete, select
 
 from watchpost.core.clock import get_current_time
 from watchpost.core.database import get_session
-from watchpost.core.errors import RuleError
-from watchpost.core.rows import add_row, find_row, get_row, list_rows, update_row
+from watchpost.core.rows import add_row, add_rows, get_row, get_rows_by_id, list_rows, update_row
 from watchpost.sites.events import emit_site_changed
 from watchpost.sites.models import (
     Checkpoint,
@@ -19,20 +17,29 @@ from watchpost.sites.models import (
 )
 from watchpost.sites.route_service import revise_routes_with_checkpoint
 from watchpost.sites.schemas import CheckpointCreate, CheckpointUpdate
-from watchpost.sites.tags import is_random_uid
+from watchpost.sites.validation import NfcUidChecker
 
 
 def create_checkpoint(body: CheckpointCreate) -> Checkpoint:
-    get_row(Site, body.site_id)
-    _validate_nfc_uid(body.nfc_uid)
+    return create_checkpoints([body])[0]
+
+
+def create_checkpoints(bodies: Sequence[CheckpointCreate]) -> list[Checkpoint]:
+    # One query loads the sites, so that `get_row` needs none.
+    get_rows_by_id(Site, (body.site_id for body in bodies))
+    checker = NfcUidChecker(body.nfc_uid for body in bodies)
+    for body in bodies:
+        checker.accept_uid(body.nfc_uid, body.name, get_row(Site, body.site_id).name)
+    checkpoints = [Checkpoint(**body.model_dump()) for body in bodies]
+    add_rows(checkpoints)
     emit_site_changed()
-    return add_row(Checkpoint(**body.model_dump()))
+    return checkpoints
 
 
 def update_checkpoint(checkpoint: Checkpoint, body: CheckpointUpdate) -> Checkpoint:
     changes = body.get_changes()
     if changes.get("nfc_uid", checkpoint.nfc_uid) != checkpoint.nfc_uid:
-        _validate_nfc_uid(body.nfc_uid)
+        NfcUidChecker([body.nfc_uid]).check_uid(body.nfc_uid)
         _retire_tag(checkpoint, ScanMethod.NFC, checkpoint.nfc_uid)
     was_active = checkpoint.active
     update_row(checkpoint, changes)
@@ -76,31 +83,4 @@ def _retire_tag(checkpoint: Checkpoint, method: ScanMethod, value: str | None) -
             RetiredTag(
                 checkpoint_id=checkpoint.id, method=method, value=value, retired_at=retired_at
             )
-        )
-
-
-def _validate_nfc_uid(uid: str | None) -> None:
-    if uid is None:
-        return
-    if not re.fullmatch(r"([0-9A-F]{2}){4,10}", uid):
-        raise RuleError(
-            "invalid_nfc_uid",
-            _("This is not the number of an NFC tag."),
-            f"nfc_uid={uid!r} is not 4 to 10 hexadecimal bytes",
-            field="nfc_uid",
-        )
-    if is_random_uid(uid):
-        raise RuleError(
-            "random_nfc_uid",
-            _("This tag changes its number on every read. Use another tag or a QR code."),
-            f"nfc_uid={uid} is a random UID",
-            field="nfc_uid",
-        )
-    if owner := find_row(select(Checkpoint).where(Checkpoint.nfc_uid == uid)):
-        site_name = get_row(Site, owner.site_id).name
-        raise RuleError(
-            "nfc_uid_taken",
-            _("This tag already belongs to %(name)s at %(site)s.", name=owner.name, site=site_name),
-            f"nfc_uid={uid} belongs to checkpoint_id={owner.id}",
-            field="nfc_uid",
         )

@@ -1,11 +1,13 @@
 from uuid import UUID
 
-from watchpost.accounts.models import STAFF_ROLES
-from watchpost.accounts.queries import list_client_user_ids, list_user_ids
+from watchpost.accounts.models import STAFF_ROLES, User
+from watchpost.accounts.queries import select_user_ids_with_access
 from watchpost.core.events import emit_after_commit
+from watchpost.core.rows import list_rows
 
 
-def emit_site_changed(client_id: UUID | None = None) -> None:
-    """Tells the staff and, if the change is visible in the portal, the users of `client_id`."""
-    client_user_ids = list_client_user_ids(client_id) if client_id else []
-    emit_after_commit("site:changed", {}, [*list_user_ids(*STAFF_ROLES), *client_user_ids])
+def emit_site_changed(*client_ids: UUID) -> None:
+    """Tells the staff and, if the change is visible in the portal, the users of `client_ids`."""
+    is_recipient = User.role.in_(STAFF_ROLES) | User.client_id.in_(client_ids)
+    recipient_ids = list_rows(select_user_ids_with_access().where(is_recipient))
+    emit_after_commit("site:changed", {}, recipient_ids)

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from flask_babel import gettext as _
@@ -6,15 +7,21 @@ from sqlalchemy import delete
 from watchpost.accounts.models import PLANNER_ROLES, User
 from watchpost.core.database import get_session
 from watchpost.core.errors import RuleError
-from watchpost.core.rows import add_row, add_rows, get_row, update_row
+from watchpost.core.rows import add_rows, get_row, get_rows_by_id, update_row
 from watchpost.sites.events import emit_site_changed
 from watchpost.sites.models import Client, Site, SiteSupervisor
 from watchpost.sites.schemas import ClientCreate, ClientUpdate, SiteCreate, SiteUpdate
 
 
 def create_client(body: ClientCreate) -> Client:
+    return create_clients([body])[0]
+
+
+def create_clients(bodies: Sequence[ClientCreate]) -> list[Client]:
+    clients = [Client(**body.model_dump()) for body in bodies]
+    add_rows(clients)
     emit_site_changed()
-    return add_row(Client(**body.model_dump()))
+    return clients
 
 
 def update_client(client: Client, body: ClientUpdate) -> None:
@@ -23,7 +30,25 @@ def update_client(client: Client, body: ClientUpdate) -> None:
 
 
 def create_site(body: SiteCreate) -> Site:
-    client = get_row(Client, body.client_id)
+    return create_sites([body])[0]
+
+
+def create_sites(bodies: Sequence[SiteCreate]) -> list[Site]:
+    client_ids = {body.client_id for body in bodies}
+    # One query loads the clients, so that `get_row` needs none.
+    get_rows_by_id(Client, client_ids)
+    for client_id in client_ids:
+        check_client_active(get_row(Client, client_id))
+    sites = [Site(**body.model_dump(exclude={"supervisor_ids"})) for body in bodies]
+    add_rows(sites)
+    for site, body in zip(sites, bodies, strict=True):
+        if body.supervisor_ids:
+            _set_supervisors(site, body.supervisor_ids)
+    emit_site_changed(*client_ids)
+    return sites
+
+
+def check_client_active(client: Client) -> None:
     if client.archived:
         raise RuleError(
             "client_archived",
@@ -31,10 +56,6 @@ def create_site(body: SiteCreate) -> Site:
             f"client_id={client.id} is archived",
             field="client_id",
         )
-    site = add_row(Site(**body.model_dump(exclude={"supervisor_ids"})))
-    _set_supervisors(site, body.supervisor_ids)
-    emit_site_changed(site.client_id)
-    return site
 
 
 def update_site(site: Site, body: SiteUpdate) -> None:
