@@ -1,7 +1,10 @@
 import pytest
+from sqlalchemy import update
 
 from tests.support.imports import confirm_import, export_file, post_import
 from tests.support.scheduling import add_shift
+from watchpost.accounts.models import User
+from watchpost.core.database import get_session
 
 KINDS = ("staff", "sites", "checkpoints", "shifts")
 
@@ -30,10 +33,10 @@ def list_records(admin):
     ]
 
 
-def release_email_addresses(admin):
+def release_email_addresses(company):
     """E-mail addresses are unique across companies."""
-    for user in admin.list_rows("/users"):
-        admin.update_row(f"/users/{user['id']}", email=f"former-{user['email']}")
+    with company.open_transaction():
+        get_session().execute(update(User).values(email=None))
 
 
 @pytest.mark.parametrize("language", ["en", "de", "es"])
@@ -42,7 +45,7 @@ def test_export_imports_to_the_same_records(company, other_company, file_format,
     arrange_records(company)
     expected = list_records(company.admin)
     files = {kind: export_file(company.admin, kind, file_format, language) for kind in KINDS}
-    release_email_addresses(company.admin)
+    release_email_addresses(company)
 
     for kind, content in files.items():
         confirm_import(other_company.admin, kind, content)

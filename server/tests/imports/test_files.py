@@ -22,7 +22,9 @@ SAVED_FILES = {
     "other order": "\n".join(",".join(line.split(",")[::-1]) for line in (HEADER, LINE)),
     "German": f"Kunde,E-Mail des Kunden,Objekt,Adresse,Breitengrad,Längengrad\n{LINE}",
     "Spanish": f"Cliente,Correo del cliente,Centro,Direccion,Latitud,Longitud\n{LINE}",
-    "workbook": create_workbook(Notes=[["Read me"]], Sites=[["Sites"], [], HEADER.split(","), CELLS]),
+    "workbook": create_workbook(
+        Notes=[["Read me"]], Sites=[["Sites"], [], HEADER.split(","), CELLS]
+    ),
 }
 
 

@@ -32,7 +32,9 @@ def get_times(row):
 def test_shifts_arrive_as_drafts(admin, company):
     route = company.route
 
-    confirm_import(admin, "shifts", build_file("2027-02-13;22:00;06:00;jonas weber;Perimeter round"))
+    confirm_import(
+        admin, "shifts", build_file("2027-02-13;22:00;06:00;jonas weber;Perimeter round")
+    )
 
     [shift] = admin.list_rows("/shifts")
     assert (shift["status"], get_times(shift)) == ("draft", NIGHT)
@@ -63,7 +65,10 @@ def test_common_spellings_give_the_same_times(admin, line):
 
 @pytest.mark.parametrize("midnight", [time(0), timedelta(hours=24), "24:00"])
 def test_workbook_cells_give_dates_and_times(admin, midnight):
-    rows = [["Site", "Date", "Start", "End"], ["Harbour Park", date(2027, 2, 13), time(22), midnight]]
+    rows = [
+        ["Site", "Date", "Start", "End"],
+        ["Harbour Park", date(2027, 2, 13), time(22), midnight],
+    ]
 
     [row] = preview_import(admin, "shifts", create_workbook(Plan=rows))["rows"]
 
@@ -131,7 +136,9 @@ def test_shared_name_needs_another_identifier(admin, company):
     namesake = company.create_guard("Jonas Weber")
     content = build_file("2027-02-13;6;14;Jonas Weber", f"2027-02-14;6;14;{namesake.email}")
 
-    assert list_problems(preview_import(admin, "shifts", content)) == [(2, "Guard", "unknown_guard")]
+    assert list_problems(preview_import(admin, "shifts", content)) == [
+        (2, "Guard", "unknown_guard")
+    ]
 
 
 def test_warning_is_previewed_without_blocking(admin):
