@@ -1,8 +1,9 @@
 /** The cache tags that each socket event invalidates. A tag is an endpoint's OpenAPI tag. */
 export const TAGS_BY_EVENT = {
-  'company:changed': ['company', 'me', 'offline-snapshot'],
+  'company:changed': ['company', 'me', 'staffing', 'offline-snapshot'],
   'user:changed': ['users', 'me', 'privacy', 'live-ops', 'chat-contacts', 'conversations'],
   'site:changed': [
+    'staffing',
     'clients',
     'sites',
     'checkpoints',
@@ -22,7 +23,7 @@ export const TAGS_BY_EVENT = {
     'timesheets',
     'conversations',
   ],
-  'leave:changed': ['leave-requests', 'shifts'],
+  'leave:changed': ['leave-requests', 'staffing', 'shifts'],
   'time_entry:changed': [
     'time-entries',
     'timesheets',
@@ -39,7 +40,7 @@ export const TAGS_BY_EVENT = {
   'instruction:changed': ['instructions', 'offline-snapshot'],
   'document:changed': ['documents'],
   'report:changed': ['reports'],
-  'staffing:changed': ['staffing'],
+  'staffing:changed': ['staffing', 'shifts'],
   'review:changed': ['timesheets'],
   'conversation:changed': ['conversations'],
   'message:new': ['conversations'],

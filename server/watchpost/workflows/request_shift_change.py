@@ -37,13 +37,13 @@ def create_request(actor: Actor, body: ShiftRequestCreate) -> ShiftRequest:
     guard = get_row(User, actor.id)
     shift = get_row(Shift, body.shift_id, select_visible_shifts(actor))
     _check_upcoming(shift)
-    if body.kind == RequestKind.CALL_OFF:
+    if body.kind == "call_off":
         _end_exchange_requests(shift, guard.id)
     _check_unrequested(shift)
     if body.swap_shift_id:
         swap_shift = _get_swap_shift(shift, body.swap_shift_id)
         return request_service.create_swap(guard, shift, swap_shift, body.note)
-    if body.kind == RequestKind.OFFER:
+    if body.kind == "offer":
         return request_service.create_offer(guard, shift, body.note)
     return request_service.create_call_off(guard, shift, body.note)
 

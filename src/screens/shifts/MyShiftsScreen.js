@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { NextTourCard } from '../alerts/NextTourCard';
 import { WelfareCard } from '../alerts/WelfareCard';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { OpenShiftsSection } from '../staffing/OpenShiftsSection';
 
 import { HeroCard } from './HeroCard';
 import { ShiftItem } from './ShiftItem';
@@ -48,6 +49,7 @@ export function MyShiftsScreen() {
                 </ListCard>
               </Section>
             ))}
+            <OpenShiftsSection />
             {pastShifts.length > 0 && (
               <Section title={t('shifts.recent')}>
                 <ListCard>

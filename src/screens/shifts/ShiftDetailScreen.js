@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, MapCard, MapPin, QueryState, Screen, Skeleton, Text } from '../../components';
 import { LatestHandoverCard } from '../instructions/LatestHandoverCard';
+import { ShiftOfferActions } from '../staffing/requests/ShiftOfferActions';
 
 import { ShiftChangeCard } from './ShiftChangeCard';
 import { ShiftFooter } from './ShiftFooter';
@@ -44,6 +45,7 @@ export function ShiftDetailScreen({ route }) {
             ) : null}
             <LatestHandoverCard siteId={shift.site_id} />
             <TimeRecordSection {...shiftProps} />
+            <ShiftOfferActions {...shiftProps} />
           </>
         )}
       </QueryState>

@@ -3,6 +3,7 @@
 Shifts and guards are indexes into the problem's lists, and durations are minutes.
 """
 
+from collections import defaultdict
 from collections.abc import Collection, Hashable, Iterable
 from dataclasses import replace
 from datetime import timedelta
@@ -50,6 +51,12 @@ class Constraints:
         main_week = max(range(len(weeks)), key=lambda week: sum(self.week_loads[week]))
         self.planned_minutes = [time // _MINUTE for time in planned_times[main_week]]
         """By guard, in the week that holds most of the open time."""
+        self._main_capacities = self.week_capacities[main_week]
+        guards_by_site = defaultdict(set)
+        guard_indexes = {guard_id: guard for guard, guard_id in enumerate(self.guard_ids)}
+        for guard_id, site_id in problem.known_sites:
+            guards_by_site[site_id].add(guard_indexes.get(guard_id))
+        self._familiar_guards = [guards_by_site[slot.site_id] for slot in problem.slots]
 
         first_shifts: dict[Hashable, int] = {}
         self.representatives = [
@@ -66,8 +73,15 @@ class Constraints:
         return self._is_candidate(guard, self.representatives[shift])
 
     def knows_site(self, guard: int, shift: int) -> bool:
-        pair = self.guard_ids[guard], self.problem.slots[shift].site_id
-        return pair in self.problem.known_sites
+        return guard in self._familiar_guards[shift]
+
+    def get_capacity(self, guard: int) -> int:
+        return self._main_capacities[guard]
+
+    def get_difficulty(self, shift: int) -> tuple[int, int]:
+        """A shift is harder to fill the more licences it needs and the longer it is."""
+        site_id = self.problem.slots[shift].site_id
+        return len(self.problem.rules.licence_types_by_site.get(site_id, ())), self.durations[shift]
 
     def can_add_shift(self, guard: int, shifts: Collection[int], shift: int) -> bool:
         return (

@@ -75,17 +75,17 @@ class AssignmentModel:
         for loads, capacities in zip(
             constraints.week_loads, constraints.week_capacities, strict=True
         ):
-            self._model.add(_sum_weighted_choices(choices, loads) <= capacities[guard])
+            self._model.add(sum_weighted_choices(choices, loads) <= capacities[guard])
 
     def _sum_covered_minutes(self) -> LinearExpr:
         durations = self._constraints.durations
         return LinearExpr.sum(
-            [_sum_weighted_choices(choices, durations) for choices in self._choices.values()]
+            [sum_weighted_choices(choices, durations) for choices in self._choices.values()]
         )
 
     def _add_workload_cost(self, guard: int) -> IntVar:
         minutes = self._model.new_int_var(0, 2 * _MAX_WEEK_MINUTES, "")
-        new_minutes = _sum_weighted_choices(self._choices[guard], self._constraints.durations)
+        new_minutes = sum_weighted_choices(self._choices[guard], self._constraints.durations)
         self._model.add(minutes == self._constraints.planned_minutes[guard] + new_minutes)
         cost = self._model.new_int_var(0, get_workload_cost(2 * _MAX_WEEK_MINUTES), "")
         for slope, step in enumerate(_FAIRNESS_STEPS, start=1):
@@ -93,5 +93,5 @@ class AssignmentModel:
         return cost
 
 
-def _sum_weighted_choices(choices: Mapping[int, IntVar], weights: list[int]) -> LinearExpr:
+def sum_weighted_choices(choices: Mapping[int, IntVar], weights: list[int]) -> LinearExpr:
     return LinearExpr.weighted_sum(list(choices.values()), [weights[shift] for shift in choices])

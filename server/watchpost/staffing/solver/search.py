@@ -9,6 +9,7 @@ from collections import Counter
 from collections.abc import Callable
 from dataclasses import replace
 from functools import cache
+from itertools import chain
 from random import Random
 
 from ortools.sat.python.cp_model import CpSolver
@@ -49,21 +50,16 @@ class Search:
         """Gives each open shift to the eligible guard who knows the site and works least."""
         constraints = self._constraints
         minutes = {guard: self._get_minutes(guard, shifts) for guard, shifts in self.plan.items()}
-        for shift in sorted(self._open_shifts):
+        for shift in sorted(self._open_shifts, key=constraints.get_difficulty, reverse=True):
             self._report_progress(self._get_progress())
-            guards = [
-                guard
-                for guard, shifts in self.plan.items()
-                if constraints.can_add_shift(guard, shifts, shift)
-            ]
-            if guards:
-                guard = min(
-                    guards,
-                    key=lambda guard: (not constraints.knows_site(guard, shift), minutes[guard]),
-                )
-                self.plan[guard].add(shift)
-                self._open_shifts.remove(shift)
-                minutes[guard] += constraints.durations[shift]
+            guards = sorted(self.plan, key=minutes.__getitem__)
+            familiar_guards = (guard for guard in guards if constraints.knows_site(guard, shift))
+            for guard in chain(familiar_guards, guards):
+                if constraints.can_add_shift(guard, self.plan[guard], shift):
+                    self.plan[guard].add(shift)
+                    self._open_shifts.remove(shift)
+                    minutes[guard] += constraints.durations[shift]
+                    break
 
     def improve_plan(self, *, is_coverage_phase: bool) -> None:
         """Replans every guard once per round, until the rounds stop helping or time is up."""
@@ -72,6 +68,8 @@ class Search:
         while idle_rounds < (1 if self._is_one_neighbourhood() else _MAX_IDLE_ROUNDS):
             idle_rounds += 1
             guards = self._random.sample(list(self.plan), len(self.plan))
+            if is_coverage_phase and not self._is_one_neighbourhood():
+                guards = [guard for guard in guards if self._has_spare_time(guard)]
             for index in range(0, len(guards), _GROUP_SIZE):
                 is_covered = is_coverage_phase and not self._open_shifts
                 if is_covered or self._get_progress() >= end_progress:
@@ -153,6 +151,11 @@ class Search:
 
     def _get_minutes(self, guard: int, shifts: set[int]) -> int:
         return self._constraints.planned_minutes[guard] + self._constraints.sum_minutes(shifts)
+
+    def _has_spare_time(self, guard: int) -> bool:
+        return self._constraints.get_capacity(guard) > self._constraints.sum_minutes(
+            self.plan[guard]
+        )
 
     def _is_one_neighbourhood(self) -> bool:
         return len(self.plan) <= _GROUP_SIZE and len(self._open_shifts) <= _OPEN_SAMPLE_SIZE
