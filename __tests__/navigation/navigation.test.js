@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createCompany } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
@@ -35,4 +36,14 @@ it('explains a sign-in link to a user who is signed in', async () => {
   act(() => simulator.openUrl('watchpost://sign-in?code=abc'));
 
   expect(await screen.findByText(/^You are already signed in/)).toBeOnTheScreen();
+});
+
+it('hides an open sheet when a notification opens another screen', async () => {
+  const { navigate } = await renderApp({ account: company.admin, route: 'Settings' });
+  await pressControl('Change password');
+  await screen.findByLabelText('New password');
+
+  await navigate('Inbox');
+
+  expect(screen.queryByLabelText('New password', { includeHiddenElements: true })).toBeNull();
 });

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button, Sheet } from '../components';
+import { LANGUAGES } from '../i18n/languages';
+import { useTheme } from '../theme';
 
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 // The pickers work in the phone's time zone. No zone changes its offset on this day, so every
@@ -19,6 +21,7 @@ function AndroidPicker({ mode, value, minimumValue, onConfirm, onCancel }) {
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode,
+      is24Hour: true,
       value: parseValue(value, mode) ?? new Date(),
       minimumDate: parseValue(minimumValue, mode),
       onValueChange: (event, date) => onConfirm(format(date, VALUE_FORMATS[mode])),
@@ -40,6 +43,7 @@ function AndroidPicker({ mode, value, minimumValue, onConfirm, onCancel }) {
 /** On iOS the picker is an inline view, so the app supplies the sheet and its button. */
 function IosPicker({ mode, value, minimumValue, label, onConfirm, onCancel }) {
   const { t, i18n } = useTranslation();
+  const { isDark } = useTheme();
   const [selectedDate, setSelectedDate] = useState(() => parseValue(value, mode) ?? new Date());
 
   return (
@@ -47,7 +51,8 @@ function IosPicker({ mode, value, minimumValue, label, onConfirm, onCancel }) {
       <NativePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
-        locale={i18n.language}
+        locale={LANGUAGES[i18n.language].dateLocale.code}
+        themeVariant={isDark ? 'dark' : 'light'}
         value={selectedDate}
         minimumDate={parseValue(minimumValue, mode)}
         onValueChange={(event, date) => setSelectedDate(date)}

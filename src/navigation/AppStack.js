@@ -30,7 +30,8 @@ export function AppStack({ initialRouteName, includesScreen, extraScreens = {}, 
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
-        {screens.map(([name, { component, presentation = 'card' }]) => (
+        {/* With an explicit `card`, iOS would push a screen behind an open modal screen. */}
+        {screens.map(([name, { component, presentation }]) => (
           <Stack.Screen key={name} name={name} component={component} options={{ presentation }} />
         ))}
       </Stack.Navigator>

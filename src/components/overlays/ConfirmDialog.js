@@ -21,7 +21,7 @@ export function ConfirmDialog({
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   return (
-    <ModalBackdrop label={title} onClose={() => onAnswer(false)} style={styles.backdrop}>
+    <ModalBackdrop isTopLayer label={title} onClose={() => onAnswer(false)} style={styles.backdrop}>
       <SlideIn distance={spacing.lg} style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
           <Text role="heading" variant="title">

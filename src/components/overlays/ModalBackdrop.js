@@ -1,26 +1,24 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 
-/** A dimmed native modal that a tap outside its content or Android's back button closes. */
-export function ModalBackdrop({ label, onClose, style, children }) {
+import { ModalLayer, TopLayer } from './layers';
+
+/**
+ * A dimmed layer that a tap outside its content or Android's back button closes.
+ *
+ * @param {{ isTopLayer: boolean }} props Pass true if another modal can be open below it.
+ */
+export function ModalBackdrop({ label, isTopLayer, onClose, style, children }) {
   const styles = useStyles(createStyles);
+  const Layer = isTopLayer ? TopLayer : ModalLayer;
   return (
-    // Without a native animation, iOS can present the next modal as soon as this one closes.
-    <Modal
-      transparent
-      animationType="none"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} onClose={onClose}>
       <View style={[styles.backdrop, style]} onAccessibilityEscape={onClose}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

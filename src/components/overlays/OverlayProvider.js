@@ -2,13 +2,14 @@ import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ConfirmDialog } from './ConfirmDialog';
 import { OverlayActionsContext, OverlayStateContext } from './overlayContexts';
-import { Overlays } from './OverlayHost';
+import { CurrentToast } from './OverlayHost';
 
 const TOAST_DURATION_MS = 4000;
 const LONG_TOAST_DURATION_MS = 8000;
 
-/** Holds the current toast and dialog. The most recently mounted OverlayHost draws them. */
+/** Draws the current dialog, and holds the toast for the most recently mounted OverlayHost. */
 export function OverlayProvider({ children }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
@@ -28,11 +29,11 @@ export function OverlayProvider({ children }) {
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
-  // The keyboard would cover a dialog's buttons, or the toast that reports a failure.
-  const needsAttention = dialogs.length > 0 || toast?.tone === 'danger';
+  // The keyboard would cover the toast that reports a failure.
+  const isFailureShown = toast?.tone === 'danger';
   useEffect(() => {
-    if (needsAttention) Keyboard.dismiss();
-  }, [needsAttention]);
+    if (isFailureShown) Keyboard.dismiss();
+  }, [isFailureShown]);
 
   const actions = useMemo(
     () => ({
@@ -40,10 +41,6 @@ export function OverlayProvider({ children }) {
       hideToast: () => setToast(null),
       confirm: (options) =>
         new Promise((resolve) => setDialogs((queue) => [...queue, { options, resolve }])),
-      answerDialog: (dialog, isConfirmed) => {
-        setDialogs((queue) => queue.filter((queuedDialog) => queuedDialog !== dialog));
-        dialog.resolve(isConfirmed);
-      },
       registerHost: (hostId) => {
         setHostIds((ids) => [...ids, hostId]);
         return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
@@ -51,16 +48,20 @@ export function OverlayProvider({ children }) {
     }),
     [],
   );
-  const state = useMemo(
-    () => ({ toast, dialog: dialogs[0], activeHostId: hostIds[hostIds.length - 1] }),
-    [toast, dialogs, hostIds],
-  );
+  const state = useMemo(() => ({ toast, activeHostId: hostIds.at(-1) }), [toast, hostIds]);
+
+  const [dialog] = dialogs;
+  function answerDialog(isConfirmed) {
+    setDialogs((queue) => queue.filter((queuedDialog) => queuedDialog !== dialog));
+    dialog.resolve(isConfirmed);
+  }
 
   return (
     <OverlayActionsContext value={actions}>
       <OverlayStateContext value={state}>
         {children}
-        {hostIds.length === 0 && <Overlays toastPosition={{ bottom: insets.bottom }} />}
+        {hostIds.length === 0 && <CurrentToast position={{ bottom: insets.bottom }} />}
+        {dialog && <ConfirmDialog {...dialog.options} onAnswer={answerDialog} />}
       </OverlayStateContext>
     </OverlayActionsContext>
   );

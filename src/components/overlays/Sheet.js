@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -14,6 +16,8 @@ import { OverlayHost } from './OverlayHost';
 import { SlideIn } from './SlideIn';
 
 const SLIDE_DISTANCE = 120;
+
+const IsInsideSheetContext = createContext(false);
 
 /**
  * A bottom sheet. Control it with `isVisible`, or mount it only while it is open.
@@ -39,12 +43,21 @@ export function Sheet({
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  if (!isVisible) {
+  const isInsideSheet = useContext(IsInsideSheetContext);
+  // An alarm or a notification can open another screen, which the sheet would otherwise cover.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) {
     return null;
   }
 
+  const content = <IsInsideSheetContext value>{children}</IsInsideSheetContext>;
   return (
-    <ModalBackdrop label={title} onClose={onClose} style={{ paddingTop: insets.top + spacing.xxl }}>
+    <ModalBackdrop
+      label={title}
+      isTopLayer={isInsideSheet}
+      onClose={onClose}
+      style={{ paddingTop: insets.top + spacing.xxl }}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         automaticOffset
@@ -78,11 +91,11 @@ export function Sheet({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              {children}
+              {content}
             </ScrollView>
           ) : (
             <ListBottomInsetContext value={0}>
-              <View style={[styles.content, styles.fill]}>{children}</View>
+              <View style={[styles.content, styles.fill]}>{content}</View>
             </ListBottomInsetContext>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
