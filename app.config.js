@@ -111,6 +111,8 @@ module.exports = () => {
         monochromeImage: './assets/monochrome-icon.png',
         backgroundColor: BRAND_COLOR,
       },
+      // Without it, Android can delay a welfare reminder past the check's deadline.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       // The system pickers need no storage permission.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',

@@ -28,12 +28,12 @@ it('rejects when printing fails', async () => {
   await expect(printing.printHtml('<p></p>')).rejects.toThrow('Printing job failed');
 });
 
-it('shares a created PDF with its MIME type', async () => {
+it('shares a created PDF under its name and MIME type', async () => {
   const uri = await printing.createPdf('<p></p>');
 
   await sharing.shareFile({ uri, name: 'Codes.pdf', mimeType: 'application/pdf' });
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/print.pdf', {
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/downloads/Codes.pdf', {
     mimeType: 'application/pdf',
     dialogTitle: 'Codes.pdf',
   });

@@ -89,3 +89,20 @@ it('replaces an earlier download of the same name', async () => {
 
   expect(new File(uri).textSync()).toContain('example.com/2');
 });
+
+it('deletes downloads when the cache is cleared', async () => {
+  const uri = await files.downloadFile('https://example.com/1', 'report.pdf');
+
+  await files.clearCache();
+
+  expect(new File(uri).exists).toBe(false);
+});
+
+it('keeps the fonts when the cache is cleared', async () => {
+  const fontFile = new File(Paths.cache, 'ExponentAsset-inter.ttf');
+  fontFile.create();
+
+  await files.clearCache();
+
+  expect(fontFile.exists).toBe(true);
+});

@@ -53,3 +53,13 @@ it('starts no request until the previous session has ended', async () => {
 
   expect(NfcManager.requestTechnology).toHaveBeenCalledTimes(1);
 });
+
+it('opens no session for a read that is cancelled before it starts', async () => {
+  const nfc = createNfc();
+  const read = nfc.readTagUid('');
+
+  await nfc.cancelRead();
+
+  expect(await read).toBeNull();
+  expect(NfcManager.requestTechnology).not.toHaveBeenCalled();
+});

@@ -57,3 +57,26 @@ it('reports a tap while the app is running', () => {
 
   expect(listener).toHaveBeenCalledWith({ alert_id: 'alert' });
 });
+
+it('reads the data of a remote push on iOS from its trigger', () => {
+  const listener = jest.fn();
+  const payload = { aps: {}, body: 'Amara Okafor', alert_id: 'alert' };
+  ExpoNotifications.simulateTap(null, { type: 'push', payload });
+
+  notifications.subscribeToTaps(listener)();
+
+  expect(listener).toHaveBeenCalledWith(payload);
+});
+
+it.each([
+  { name: 'a server notification once', data: { id: 'id' }, expectedResults: [true, false] },
+  { name: 'a reminder each time', data: { shift_id: 'id' }, expectedResults: [true, true] },
+])('shows $name while the app is open', async ({ data, expectedResults }) => {
+  createNotifications();
+  const { handleNotification } = ExpoNotifications.setNotificationHandler.mock.lastCall[0];
+  const notification = { request: { content: { data } } };
+
+  const results = [await handleNotification(notification), await handleNotification(notification)];
+
+  expect(results.map((result) => result.shouldShowBanner)).toEqual(expectedResults);
+});

@@ -57,5 +57,7 @@ export function createFakeFiles(storage, httpAdapter) {
     importFile,
     createUploadPart,
     downloadFile,
+    // A download is only a data URI, so there is nothing to delete.
+    clearCache: async () => {},
   };
 }

@@ -2,6 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { ensureFileName } from './files';
+
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
 async function pickDocument(mimeTypes) {
@@ -20,6 +22,11 @@ async function printHtml(html) {
   }
 }
 
+/** The recipient sees the name that the file has on disk, which for a generated PDF is a UUID. */
+async function shareFile({ uri, name, mimeType }) {
+  await shareAsync(await ensureFileName(uri, name), { mimeType, dialogTitle: name });
+}
+
 export const documents = { pickDocument };
 
 export const printing = {
@@ -27,6 +34,4 @@ export const printing = {
   createPdf: async (html) => (await printToFileAsync({ html })).uri,
 };
 
-export const sharing = {
-  shareFile: ({ uri, name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
-};
+export const sharing = { shareFile };

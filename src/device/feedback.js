@@ -6,7 +6,7 @@ import {
   NotificationFeedbackType,
 } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Vibration } from 'react-native';
+import { AppState, Vibration } from 'react-native';
 
 import alarmSound from '../../assets/alarm.wav';
 
@@ -32,22 +32,35 @@ export const keepAwake = {
 
 export function createSiren() {
   let player = null;
+  let appStateSubscription;
+
+  async function playSound(startedPlayer) {
+    // The default audio mode of iOS obeys the mute switch.
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    // On iOS, `play` throws if the audio session cannot be activated, as during a call.
+    if (player === startedPlayer) player.play();
+  }
 
   function start() {
     if (player) return;
-    ignoreFailure(setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' }));
+    Vibration.vibrate(SIREN_VIBRATION_PATTERN_MS, true);
     player = createAudioPlayer(alarmSound);
     player.loop = true;
-    player.play();
-    Vibration.vibrate(SIREN_VIBRATION_PATTERN_MS, true);
+    ignoreFailure(playSound(player));
+    // A player that could not start during a call or in the background does not resume by itself.
+    appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') ignoreFailure(playSound(player));
+    });
   }
 
   function stop() {
     if (!player) return;
+    Vibration.cancel();
+    appStateSubscription.remove();
     player.pause();
     player.remove();
+    player.release();
     player = null;
-    Vibration.cancel();
   }
 
   return { start, stop };

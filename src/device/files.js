@@ -6,6 +6,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 const PARTIAL_SUFFIX = '.partial';
 const STAGED_SUFFIX = '.staged';
 
+const DOWNLOAD_DIRECTORY = 'downloads';
+// The Expo modules choose the other names. The rest of the cache holds fonts that are in use.
+const USER_CACHE_DIRECTORIES = [
+  DOWNLOAD_DIRECTORY,
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
+
 const getFile = (path) => new File(Paths.document, path);
 
 function createParentDirectory(file) {
@@ -54,12 +64,34 @@ async function importFile(sourceUri, path) {
   return file.uri;
 }
 
-async function downloadFile(url, fileName, headers) {
-  // The name can come from a document's title.
-  const file = new File(Paths.cache, 'downloads', fileName.replace(/[\\/:*?"<>|#%]/g, '_'));
+/** The name can come from a document's title, so it may hold any character. */
+function prepareDownloadTarget(fileName) {
+  const safeName = fileName.replace(/[\\/:*?"<>|#%]/g, '_');
+  const file = new File(Paths.cache, DOWNLOAD_DIRECTORY, safeName);
   createParentDirectory(file);
+  return file;
+}
+
+async function downloadFile(url, fileName, headers) {
+  const file = prepareDownloadTarget(fileName);
   await File.downloadFileAsync(url, file, { headers, idempotent: true });
   return file.uri;
+}
+
+/** Resolves to the URI of a cached file named `fileName` that has the content of `uri`. */
+export async function ensureFileName(uri, fileName) {
+  const sourceFile = new File(uri);
+  const namedFile = prepareDownloadTarget(fileName);
+  if (sourceFile.name === namedFile.name) return uri;
+  await sourceFile.copy(namedFile, { overwrite: true });
+  return namedFile.uri;
+}
+
+async function clearCache() {
+  for (const name of USER_CACHE_DIRECTORIES) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
 }
 
 export const files = {
@@ -71,4 +103,5 @@ export const files = {
   importFile,
   createUploadPart: async ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }),
   downloadFile,
+  clearCache,
 };

@@ -8,7 +8,13 @@ import {
 
 import { getPermissionStatus } from './permissions';
 
-const WATCH_OPTIONS = { accuracy: Accuracy.High, timeInterval: 10_000, distanceInterval: 0 };
+const WATCH_OPTIONS = {
+  accuracy: Accuracy.High,
+  timeInterval: 10_000,
+  distanceInterval: 0,
+  // Android's dialog pauses the app, which restarts the watch and would show the dialog again.
+  mayShowUserSettingsDialog: false,
+};
 
 function toPosition({ coords, mocked }) {
   return {

@@ -22,9 +22,11 @@ async function getStatus() {
 export function createNfc() {
   let isStarted = false;
   let runningCancellation = null;
+  let isReadRequested = false;
 
   // Android releases the reader a second after a cancellation, which would end a newer request.
   function cancelRead() {
+    isReadRequested = false;
     runningCancellation ??= NfcManager.cancelTechnologyRequest().finally(() => {
       runningCancellation = null;
     });
@@ -32,9 +34,12 @@ export function createNfc() {
   }
 
   async function readTagUid(prompt) {
+    isReadRequested = true;
     await runningCancellation;
     if (!isStarted) await NfcManager.start();
     isStarted = true;
+    // A request that nobody awaits would keep the reader busy and make the next one fail.
+    if (!isReadRequested) return null;
     try {
       const options = Platform.OS === 'ios' ? { alertMessage: prompt } : ANDROID_OPTIONS;
       await NfcManager.requestTechnology(TECHNOLOGIES, options);

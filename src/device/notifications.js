@@ -58,11 +58,16 @@ async function clearAll() {
   await Notifications.dismissAllNotificationsAsync();
 }
 
+/** On iOS, `content.data` of a remote push is only its `body` key, which here is the text. */
+function getData({ request: { content, trigger } }) {
+  return trigger?.payload ?? content.data ?? {};
+}
+
 function subscribeToTaps(listener) {
   function reportTap(response) {
     // Otherwise the next subscriber would take this tap for the one that launched the app.
     Notifications.clearLastNotificationResponse();
-    listener(response.notification.request.content.data ?? {});
+    listener(getData(response.notification));
   }
 
   const launchResponse = Notifications.getLastNotificationResponse();
@@ -71,16 +76,25 @@ function subscribeToTaps(listener) {
   return () => subscription.remove();
 }
 
+/** With a push relay, an open app receives each notification twice: by socket and by push. */
+function createForegroundHandler() {
+  const shownIds = new Set();
+  return async function handleNotification(notification) {
+    const { id } = getData(notification);
+    const isNew = !shownIds.has(id);
+    if (id) shownIds.add(id);
+    return {
+      shouldShowBanner: isNew,
+      shouldShowList: isNew,
+      shouldPlaySound: isNew,
+      shouldSetBadge: false,
+    };
+  };
+}
+
 export function createNotifications() {
   // Without a handler, nothing is shown while the app is in the foreground.
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-  });
+  Notifications.setNotificationHandler({ handleNotification: createForegroundHandler() });
 
   return {
     getPermission: async () => getPermissionStatus(await Notifications.getPermissionsAsync()),

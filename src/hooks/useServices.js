@@ -40,10 +40,12 @@ import { createContext, useContext } from 'react';
  *   importFile: (sourceUri: string, path: string) => Promise<string>,
  *   createUploadPart: (file: LocalFile) => Promise<unknown>,
  *   downloadFile: (url: string, fileName: string, headers?: object) => Promise<string>,
+ *   clearCache: () => Promise<void>,
  * }} files Paths are relative to the document directory, and parent directories are created.
  *   `writeText` is atomic. A missing file or directory is not an error.
  *   `importFile` and `downloadFile` resolve to the new file's URI. Store
  *   paths, not URIs, because iOS moves the document directory when the app is updated.
+ *   `clearCache` deletes downloaded, picked and generated files.
  * @property {{
  *   getIsOnline: () => Promise<boolean>,
  *   subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe,

@@ -17,7 +17,7 @@ const LOGOUT_TIMEOUT_MS = 3000;
  * @param {import('../hooks/useServices').Services} services
  */
 export function createRuntime(services) {
-  const { crashReporter, localization, notifications } = services;
+  const { crashReporter, files, localization, notifications } = services;
   const i18n = createI18n(localization.getLanguageTag());
   const { client, tokenManager } = createApiClient({
     services,
@@ -55,9 +55,11 @@ export function createRuntime(services) {
     store.dispatch(endSession({ hasExpired }));
     store.dispatch(baseApi.util.resetApiState());
     await tokenManager.clearTokens();
-    await Promise.all([flushState('workingData'), notifications.clearAll()]).catch(
-      crashReporter.recordError,
-    );
+    await Promise.all([
+      flushState('workingData'),
+      notifications.clearAll(),
+      files.clearCache(),
+    ]).catch(crashReporter.recordError);
   }
 
   /** Reads the stored state and tokens. An unreadable secure store leaves the session as it is. */

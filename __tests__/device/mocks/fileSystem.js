@@ -36,6 +36,11 @@ export class Directory {
     directoryUris.add(this.uri);
   }
 
+  delete() {
+    this.list().forEach((entry) => entry.delete());
+    directoryUris.delete(this.uri);
+  }
+
   list() {
     if (!this.exists) throw new Error(`No such directory: uri=${this.uri}`);
     const isChild = (uri) => getParentUri(uri) === this.uri;

@@ -19,7 +19,12 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
-  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), remove: jest.fn() })),
+  createAudioPlayer: jest.fn(() => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  })),
 }));
 
 jest.mock('expo-camera', () => {
@@ -89,7 +94,13 @@ jest.mock('expo-network', () => ({
 
 jest.mock('expo-print', () => ({
   printAsync: jest.fn(async () => {}),
-  printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/print.pdf', numberOfPages: 1 })),
+  printToFileAsync: jest.fn(async ({ html }) => {
+    const { File, Paths } = require('./fileSystem');
+    const file = new File(Paths.cache, 'Print', 'generated.pdf');
+    file.create({ intermediates: true, overwrite: true });
+    file.write(html);
+    return { uri: file.uri, numberOfPages: 1 };
+  }),
 }));
 
 jest.mock('expo-secure-store', () => {

@@ -35,8 +35,8 @@ export function addNotificationResponseReceivedListener(listener) {
   return { remove: () => responseListeners.delete(listener) };
 }
 
-export function simulateTap(data) {
-  const response = { notification: { request: { content: { data } } } };
+export function simulateTap(data, trigger = null) {
+  const response = { notification: { request: { content: { data }, trigger } } };
   lastResponse = response;
   responseListeners.forEach((listener) => listener(response));
 }
