@@ -4,6 +4,7 @@ import { FloatingInsetContext } from '../components';
 import { useCompany } from '../hooks/useCompany';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { FloatingAlarmButton } from '../screens/alerts/FloatingAlarmButton';
+import { PasswordOffer } from '../screens/settings/PasswordOffer';
 import { useTheme } from '../theme';
 
 import { SCREENS } from './screens';
@@ -21,8 +22,7 @@ function addAlarmButton({ children }) {
   );
 }
 
-/** The root of the signed-in stack: the role's tabs, or Company setup for a new company's admin. */
-export function RoleTabs(screenProps) {
+function TabsOrSetup(screenProps) {
   const { role } = useCurrentUser();
   const company = useCompany();
   const { size } = useTheme();
@@ -46,5 +46,15 @@ export function RoleTabs(screenProps) {
         ))}
       </Tab.Navigator>
     </FloatingInsetContext>
+  );
+}
+
+/** The root of the signed-in stack: the role's tabs, or Company setup for a new company's admin. */
+export function RoleTabs(screenProps) {
+  return (
+    <>
+      <TabsOrSetup {...screenProps} />
+      <PasswordOffer />
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { chatSlice } from './chatSlice';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { createFileStorage } from './fileStorage';
+import { passwordOfferSlice } from './passwordOfferSlice';
 import { CHAT_OPTIONS, persistStateKey, QUERY_CACHE_OPTIONS } from './persistence';
 import { positionSlice } from './positionSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -14,7 +15,11 @@ import { sessionSlice } from './sessionSlice';
 import { workingDataSlice } from './workingDataSlice';
 
 /** Never stored. */
-const DISCARDED_STATE = { connection: connectionSlice.reducer, position: positionSlice.reducer };
+const DISCARDED_STATE = {
+  connection: connectionSlice.reducer,
+  passwordOffer: passwordOfferSlice.reducer,
+  position: positionSlice.reducer,
+};
 
 /** Stored, and kept at sign-out. */
 const PHONE_OWNED_STATE = {

@@ -76,6 +76,18 @@ it('signs in as soon as the link opens the app', async () => {
   expect(await findTabBar()).toBeOnTheScreen();
 });
 
+it('sets a new password after a sign-in by link, without the current one', async () => {
+  const invitationCode = await getMailCode(guard.email);
+  await anonymousApi.post('/auth/magic-link', { email: guard.email });
+  const code = await waitForMagicLinkCode(invitationCode);
+  await renderApp({ route: 'SignInCode', params: { code } });
+
+  await fillField('New password', 'harbour night watch');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+});
+
 it('accepts an invitation with a chosen password', async () => {
   const email = `${randomUUID()}@example.com`;
   await company.admin.api.post('/users', { email, full_name: 'Mia Torres', role: 'guard' });

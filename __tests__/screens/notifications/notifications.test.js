@@ -108,3 +108,14 @@ it('mutes a category', async () => {
     expect((await guard.api.get('/me')).muted_categories).toEqual(['time_records']),
   );
 });
+
+it('leads from My shifts to the system settings while notifications are blocked', async () => {
+  const { simulator } = await renderApp({
+    account: guard,
+    prepare: (phone) => phone.simulator.setPermission('notifications', 'denied'),
+  });
+
+  fireEvent.press(await screen.findByText('Notifications are turned off'));
+
+  await waitUntil(() => simulator.getState().openedSettings.length === 1);
+});

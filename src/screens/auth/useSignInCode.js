@@ -1,13 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { object } from 'yup';
 
 import {
   useRequestMagicLinkMutation,
   useVerifyMagicLinkMutation,
 } from '../../api/generated/endpoints';
-import { useAppForm, useRunAction, useToast } from '../../components';
+import { useAppForm, useRunAction } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { openPasswordOffer } from '../../store/passwordOfferSlice';
 
 import { codeRule } from './CodeField';
 
@@ -18,7 +20,7 @@ export function useSignInCode({ email, code }) {
   const { t } = useTranslation();
   const { signIn } = useSession();
   const runAction = useRunAction();
-  const showToast = useToast();
+  const dispatch = useDispatch();
   const [verifyMagicLink] = useVerifyMagicLinkMutation();
   const [requestMagicLink] = useRequestMagicLinkMutation();
 
@@ -28,7 +30,7 @@ export function useSignInCode({ email, code }) {
     shouldConfirmDiscard: false,
     async onSubmit(body) {
       await signIn(await verifyMagicLink({ body }).unwrap());
-      showToast(t('auth.link.signedIn'));
+      dispatch(openPasswordOffer());
     },
   });
 

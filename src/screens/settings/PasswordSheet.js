@@ -8,7 +8,8 @@ import { newPassword, PASSWORD_LENGTH } from '../../lib/validation';
 // Only the server knows whether a recent sign-in link stands in for the current password.
 const schema = object({ current_password: string(), password: newPassword() });
 
-export function PasswordSheet({ onClose }) {
+/** @param {{ isReset?: boolean }} props `isReset` leaves out the current password. */
+export function PasswordSheet({ isReset = false, onClose }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const [changePassword] = useChangePasswordMutation();
@@ -25,16 +26,18 @@ export function PasswordSheet({ onClose }) {
   return (
     <FormSheet
       form={form}
-      title={t('settings.password.title')}
-      subtitle={t('settings.password.subtitle')}
+      title={isReset ? t('settings.password.resetTitle') : t('settings.password.title')}
+      subtitle={isReset ? t('settings.password.resetSubtitle') : t('settings.password.subtitle')}
       submitLabel={t('common.save')}
       onClose={onClose}
     >
-      <PasswordField
-        name="current_password"
-        label={t('settings.password.current')}
-        hint={t('settings.password.currentHint')}
-      />
+      {!isReset && (
+        <PasswordField
+          name="current_password"
+          label={t('settings.password.current')}
+          hint={t('settings.password.currentHint')}
+        />
+      )}
       <PasswordField
         isNew
         name="password"

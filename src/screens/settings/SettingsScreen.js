@@ -15,6 +15,7 @@ import { useCompany } from '../../hooks/useCompany';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
 import { LANGUAGE_OPTIONS } from '../../i18n';
+import { PermissionBanner } from '../notifications/PermissionBanner';
 
 import { PasswordSheet } from './PasswordSheet';
 import { ProfileItem } from './ProfileItem';
@@ -38,6 +39,7 @@ export function SettingsScreen({ navigation }) {
 
   return (
     <Screen title={t('settings.links.Settings')}>
+      <PermissionBanner />
       <ListCard>
         <ProfileItem onPress={() => setOpenSheet('profile')} />
       </ListCard>

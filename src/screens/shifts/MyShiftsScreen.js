@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { NextTourCard } from '../alerts/NextTourCard';
 import { WelfareCard } from '../alerts/WelfareCard';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { PermissionBanner } from '../notifications/PermissionBanner';
 import { OpenShiftsSection } from '../staffing/OpenShiftsSection';
 
 import { HeroCard } from './HeroCard';
@@ -33,6 +34,7 @@ export function MyShiftsScreen() {
             )}
             <WelfareCard />
             <NextTourCard />
+            <PermissionBanner />
             {!nextAction && weeks.length === 0 && (
               <EmptyState
                 icon="calendar-outline"
