@@ -2,7 +2,6 @@ import { createApi, retry } from '@reduxjs/toolkit/query/react';
 import { REHYDRATE } from 'redux-persist';
 
 import { isTransientError, toApiError } from './errors';
-import { TAGS_BY_EVENT } from './eventTags';
 
 const MAX_RETRY_COUNT = 2;
 const UNUSED_DATA_LIFETIME_S = 24 * 60 * 60;
@@ -23,7 +22,6 @@ function shouldRetry(error, { method = 'GET' }, { attempt }) {
 /** `generated/endpoints.js` adds the endpoints. The store's thunk argument holds the client. */
 export const baseApi = createApi({
   baseQuery: retry(sendRequest, { retryCondition: shouldRetry }),
-  tagTypes: Object.values(TAGS_BY_EVENT).flat(),
   endpoints: () => ({}),
   keepUnusedDataFor: UNUSED_DATA_LIFETIME_S,
   refetchOnMountOrArgChange: true,
