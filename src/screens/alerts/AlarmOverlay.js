@@ -1,10 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 
-import { Banner, Button, Icon, Pill, Stack, Text } from '../../components';
+import { Banner, Button, Icon, Pill, Stack, Text, TopLayer } from '../../components';
 import { useStyles } from '../../theme';
 
 import { AgeText } from './AgeText';
@@ -12,16 +11,6 @@ import { createStyles } from './AlarmOverlay.styles';
 import { APPEARANCE_BY_TYPE, getSiteLabel } from './alertPresentation';
 import { CallButton } from './CallButton';
 import { useAlarmOverlay } from './useAlarmOverlay';
-
-/** iOS refuses to present a Modal while a sheet or a modal screen is open. */
-function TopLayer({ label, children }) {
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
-  return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="none" aria-label={label}>
-      {children}
-    </Modal>
-  );
-}
 
 function EmergencySummary({ alert, otherCount }) {
   const { t } = useTranslation();

@@ -85,8 +85,10 @@ export function useAlarmHold() {
       onPress: handleEarlyRelease,
       cancelable: false,
       pressRetentionOffset: PRESS_RETENTION_OFFSET,
+      // TalkBack sends the `activate` action, and VoiceOver an accessibility tap.
       accessibilityActions: ACCESSIBILITY_ACTIONS,
       onAccessibilityAction: handleScreenReaderActivation,
+      onAccessibilityTap: handleScreenReaderActivation,
     },
   };
 }
