@@ -71,15 +71,16 @@ export function VirtualList({
 
   if (rows.length === 0) {
     return (
-      <ScrollView
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        style={styles.container}
-        contentContainerStyle={[styles.emptyContent, { paddingBottom: bottomInset }]}
-      >
-        {header}
-        {empty}
-      </ScrollView>
+      <View style={styles.container}>
+        <ScrollView
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.emptyContent, { paddingBottom: bottomInset }]}
+        >
+          {header}
+          {empty}
+        </ScrollView>
+      </View>
     );
   }
 
