@@ -49,8 +49,16 @@ def test_tour_lists_scans_skips_and_unreached_checkpoints(company, guard):
     guard.apply_item("checkpoint_skip", tour_run_id=tour_id, reason="Door locked")
 
     assert (
-        "08:01 Main gate Scanned · QR 08:01 Fuel store Skipped · Door locked – East fence Not reached"
+        "08:01 Main gate Scanned · QR "
+        "08:01 Fuel store Skipped · Door locked "
+        "– East fence Not reached"
     ) in render_text(company)
+
+
+def test_abandoned_tour_is_an_exception(company):
+    walk_tour(company, checkpoints=company.checkpoints[:1])
+
+    assert "Tour not finished" in render_text(company)
 
 
 def test_late_check_in_is_an_exception(company, guard, clock):

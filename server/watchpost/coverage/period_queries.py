@@ -11,9 +11,8 @@ from watchpost.core.database import get_session
 from watchpost.core.rows import list_rows
 from watchpost.coverage.figures import Interval, clip_interval
 from watchpost.scheduling.models import MAX_SHIFT_DURATION, Shift, ShiftStatus
-from watchpost.timekeeping.models import TimeEntry, TimeEntryFlag
+from watchpost.timekeeping.models import CHECK_OUT_OVERDUE_DELAY, TimeEntry, TimeEntryFlag
 from watchpost.timekeeping.queries import select_entries_open_after_end
-from watchpost.timekeeping.service import CHECK_OUT_OVERDUE_DELAY
 from watchpost.tours.models import TourRun
 
 IS_SHIFT_PLANNED = Shift.status.not_in([ShiftStatus.DRAFT, ShiftStatus.CANCELLED])

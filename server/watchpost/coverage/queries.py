@@ -43,13 +43,11 @@ def list_site_coverage(sites: Sequence[Site]) -> list[SiteCoverage]:
     current_tours = {site_id: _pick_current_tours(recent_tours[site_id]) for site_id in site_ids}
     shown_tours = serialize_tours([tour for tours in current_tours.values() for tour in tours])
     shown_tours_by_id = {tour.id: tour for tour in shown_tours}
-    totals = {
-        site_id: values
-        for site_id, *values in get_session().execute(_select_totals(site_ids, today, current_time))
-    }
+    total_rows = get_session().execute(_select_totals(site_ids, today, current_time))
+    totals = {row.id: row for row in total_rows}
 
     def serialize_site(site: Site) -> SiteCoverage:
-        planned_count, incident_count, next_shift_start_at = totals[site.id]
+        _site_id, planned_count, incident_count, next_shift_start_at = totals[site.id]
         tours = recent_tours[site.id]
         tours_today = [tour for tour in tours if tour.started_at >= today[0]]
         return SiteCoverage(

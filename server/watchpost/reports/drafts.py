@@ -108,7 +108,7 @@ def _build_tour(tour: TourRecord, formatter: PeriodFormatter) -> TourEntry:
     statuses: dict[TourStatus, tuple[str, Tone]] = {
         TourStatus.COMPLETED: (_("Completed"), "success"),
         TourStatus.INCOMPLETE: (_("Incomplete"), "warning"),
-        TourStatus.ACTIVE: (_("Not ended"), "neutral"),
+        TourStatus.ACTIVE: (_("Not finished"), "neutral"),
     }
     status, tone = statuses[run.status]
     times = (

@@ -105,7 +105,7 @@ def _get_scan_tone(scan_percent: int | None) -> Tone:
 
 
 def _list_exceptions(records: SiteRecords, formatter: PeriodFormatter) -> list[Line]:
-    """Incidents come first, then unguarded time, then missed checkpoints."""
+    """Incidents come first, then unguarded time, then the faults of tours."""
     incidents = [
         Line(
             title=get_incident_title(incident),
@@ -134,7 +134,12 @@ def _list_exceptions(records: SiteRecords, formatter: PeriodFormatter) -> list[L
         for tour in records.tours
         if tour.run.scan_count < count_due_checkpoints(tour.run)
     ]
-    return incidents + gaps + missed_checkpoints
+    unfinished_tours = [
+        _describe_tour(_("Tour not finished"), tour, formatter)
+        for tour in records.tours
+        if tour.run.status == TourStatus.ACTIVE
+    ]
+    return incidents + gaps + missed_checkpoints + unfinished_tours
 
 
 def _describe_missed_checkpoints(tour: TourRecord, formatter: PeriodFormatter) -> Line:
@@ -144,6 +149,10 @@ def _describe_missed_checkpoints(tour: TourRecord, formatter: PeriodFormatter) -
         title = _("%(count)s checkpoints not scanned", count=len(names))
     else:
         title = _("Not scanned: %(names)s", names=", ".join(names))
+    return _describe_tour(title, tour, formatter)
+
+
+def _describe_tour(title: str, tour: TourRecord, formatter: PeriodFormatter) -> Line:
     return Line(
         title=title,
         detail=join_details(tour.route_name, tour.guard_name),

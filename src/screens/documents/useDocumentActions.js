@@ -6,13 +6,11 @@ import {
   useRenameDocumentMutation,
 } from '../../api/generated/endpoints';
 import { useConfirm, useRunAction, useToast } from '../../components';
-import { useFileTransfer } from '../../hooks/useFileTransfer';
-import { useServices } from '../../hooks/useServices';
+import { useServerFile } from '../../hooks/useServerFile';
 
 export function useDocumentActions() {
   const { t } = useTranslation();
-  const { linking, sharing } = useServices();
-  const { downloadFile } = useFileTransfer();
+  const { openFile, shareFile } = useServerFile();
   const runAction = useRunAction();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -21,17 +19,11 @@ export function useDocumentActions() {
   const [deleteDocument] = useDeleteDocumentMutation();
 
   function openDocument({ id }) {
-    return runAction(async () => {
-      const { url } = await createDocumentUrl({ documentId: id }).unwrap();
-      await linking.openBrowser(url);
-    });
+    return openFile(() => createDocumentUrl({ documentId: id }).unwrap());
   }
 
   function shareDocument({ file_path: path, file_name: name, content_type: mimeType }) {
-    return runAction(async () => {
-      const uri = await downloadFile({ path, fileName: name });
-      await sharing.shareFile({ uri, name, mimeType });
-    });
+    return shareFile({ path, name, mimeType });
   }
 
   async function renameDocument({ id }, body) {

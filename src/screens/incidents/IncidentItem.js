@@ -9,7 +9,7 @@ import { CATEGORY_ICONS, SEVERITY_TONES } from './appearance';
 import { IncidentStatusPill } from './IncidentStatusPill';
 
 /** A list row that opens the incident. It takes the output schema of any role. */
-export function IncidentItem({ incident }) {
+export function IncidentItem({ incident, subtitle = incident.site_name }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormat();
@@ -23,7 +23,7 @@ export function IncidentItem({ incident }) {
         t(`incidents.categories.${category}`),
         number && t('incidents.shortNumber', { number }),
       )}
-      subtitle={incident.site_name}
+      subtitle={subtitle}
       subtitleLineCount={1}
       trailing={incident.status && <IncidentStatusPill incident={incident} />}
       onPress={() => navigation.navigate('IncidentDetail', { incidentId: id })}

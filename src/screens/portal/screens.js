@@ -1,1 +1,11 @@
-export const portalScreens = {};
+import { CoverageScreen } from './coverage/CoverageScreen';
+import { SiteCoverageScreen } from './coverage/SiteCoverageScreen';
+import { ReportsScreen } from './reports/ReportsScreen';
+
+const PORTAL_ROLES = ['admin', 'supervisor', 'client'];
+
+export const portalScreens = {
+  Coverage: { component: CoverageScreen, roles: PORTAL_ROLES },
+  SiteCoverage: { component: SiteCoverageScreen, roles: PORTAL_ROLES },
+  Reports: { component: ReportsScreen, roles: PORTAL_ROLES },
+};

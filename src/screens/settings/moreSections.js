@@ -33,8 +33,9 @@ const PLANNER_SECTIONS = [
     name: 'clients',
     links: [
       { route: 'Clients', icon: 'business-outline', tone: 'primary' },
+      { route: 'Coverage', icon: 'shield-checkmark-outline', tone: 'success' },
       { route: 'TourHistory', icon: 'footsteps-outline', tone: 'accent' },
-      { route: 'Reports', icon: 'document-text-outline', tone: 'success' },
+      { route: 'Reports', icon: 'document-text-outline', tone: 'primary' },
       { route: 'Documents', icon: 'folder-outline', tone: 'warning' },
     ],
   },

@@ -2,7 +2,13 @@ from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.platypus import Flowable, Spacer, Table
 
 from watchpost.reports.pdf import theme
-from watchpost.reports.pdf.blocks import CARD_STYLE, build_heading, build_line_cells, pad_rows
+from watchpost.reports.pdf.blocks import (
+    CARD_STYLE,
+    TableCommand,
+    build_heading,
+    build_line_cells,
+    pad_rows,
+)
 from watchpost.reports.pdf.content import Figure, Header, Line, Summary, Tone
 from watchpost.reports.pdf.theme import CONTENT_WIDTH, create_text, normalize_line
 
@@ -30,7 +36,7 @@ def build_summary_page(header: Header, summary: Summary) -> list[Flowable]:
 
 
 def _build_hero(header: Header) -> Table:
-    top_row = [
+    top_row: list[object] = [
         create_text(normalize_line(header["company_name"]), 11, theme.ON_HERO, is_bold=True),
         [
             create_text(header["title"], 11, theme.ON_HERO_MUTED, align="right"),
@@ -43,7 +49,7 @@ def _build_hero(header: Header) -> Table:
         Spacer(0, 3),
         create_text(normalize_line(header["site_detail"]), 9.5, theme.ON_HERO_MUTED),
     ]
-    style = [
+    style: list[TableCommand] = [
         ("ROUNDEDCORNERS", [14] * 4),
         ("BACKGROUND", (0, 0), (-1, -1), theme.HERO),
         ("SPAN", (0, 1), (1, 1)),
@@ -54,7 +60,8 @@ def _build_hero(header: Header) -> Table:
         ("BOTTOMPADDING", (0, 1), (-1, 1), 18),
     ]
     widths = [CONTENT_WIDTH * 0.6, CONTENT_WIDTH * 0.4]
-    return Table([top_row, [site_cell, ""]], widths, style=style)
+    rows: list[list[object]] = [top_row, [site_cell, ""]]
+    return Table(rows, widths, style=style)
 
 
 def _build_figures(figures: list[Figure]) -> Table:
@@ -69,7 +76,7 @@ def _build_tile(figure: Figure, width: float) -> Table:
     color = theme.TONE_COLORS[figure["tone"]]
     text_width = width - 2 * theme.PADDING - 1
     fitting_size = text_width / stringWidth(figure["value"], theme.BOLD_FONT, 1)
-    rows = [
+    rows: list[list[object]] = [
         [create_text(figure["value"], min(fitting_size, _MAX_FIGURE_SIZE), color, is_bold=True)],
         [
             [
@@ -78,7 +85,7 @@ def _build_tile(figure: Figure, width: float) -> Table:
             ]
         ],
     ]
-    style = [
+    style: list[TableCommand] = [
         theme.CARD_CORNERS,
         ("BACKGROUND", (0, 0), (-1, -1), theme.TONE_BACKGROUNDS[figure["tone"]]),
         ("LEFTPADDING", (0, 0), (-1, -1), theme.PADDING),
@@ -95,7 +102,7 @@ def _build_list(lines: list[Line]) -> Table:
 
 
 def _build_notice(text: str, tone: Tone) -> Table:
-    style = [
+    style: list[TableCommand] = [
         theme.CARD_CORNERS,
         ("BACKGROUND", (0, 0), (-1, -1), theme.TONE_BACKGROUNDS[tone]),
         ("LEFTPADDING", (0, 0), (-1, -1), theme.PADDING),
