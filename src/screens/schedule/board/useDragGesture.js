@@ -63,13 +63,10 @@ export function useDragGesture({ layout, scroll, isDragging, onStart, onCellChan
     };
     const distanceX = getDistance('x', pinnedWidth, viewportWidth);
     const distanceY = getDistance('y', 0, viewportHeight.get());
-    if (distanceX !== 0) {
-      scrollTo(horizontalRef, clamp(scrollX.get() + distanceX, 0, width - viewportWidth), 0, false);
-    }
-    if (distanceY !== 0) {
-      const maxScrollY = Math.max(height - viewportHeight.get(), 0);
-      scrollTo(verticalRef, 0, clamp(scrollY.get() + distanceY, 0, maxScrollY), false);
-    }
+    const x = clamp(scrollX.get() + distanceX, 0, width - viewportWidth);
+    const y = clamp(scrollY.get() + distanceY, 0, Math.max(height - viewportHeight.get(), 0));
+    if (x !== scrollX.get()) scrollTo(horizontalRef, x, 0, false);
+    if (y !== scrollY.get()) scrollTo(verticalRef, 0, y, false);
     reportCellChange();
   }, false);
   useEffect(() => edgeScrolling.setActive(isDragging), [edgeScrolling, isDragging]);
