@@ -1,7 +1,7 @@
 import { expect, SITE_POSITION, test } from '../support';
 import { addGuardShift, pressButton } from '../support/guard';
 
-test('a check-in at the site stores its position, unflagged', async ({
+test('4. A check-in at the site stores its position, unflagged', async ({
   company,
   server,
   openPhone,

@@ -1,7 +1,7 @@
 import { expect, test } from '../support';
 import { addGuardShift, pressButton } from '../support/guard';
 
-test('a denied location blocks check-in and offers Settings', async ({
+test('5. A denied location blocks check-in and offers Settings', async ({
   company,
   server,
   openPhone,

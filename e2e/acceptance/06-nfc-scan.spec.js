@@ -1,7 +1,7 @@
 import { expect, test } from '../support';
 import { addGuardShift, pressButton, scanNfcTag } from '../support/guard';
 
-test('an NFC scan marks the checkpoint and shows in Live ops', async ({
+test('6. An NFC scan marks the checkpoint and shows in Live ops', async ({
   company,
   server,
   openPhone,

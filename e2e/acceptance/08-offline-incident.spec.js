@@ -3,7 +3,7 @@ import { addGuardShift, pressButton } from '../support/guard';
 
 const DESCRIPTION = 'Fence cut near the east corner';
 
-test("an incident filed offline reaches the admin's list with its photos", async ({
+test("8. An incident filed offline reaches the admin's list with its photos", async ({
   company,
   server,
   openPhone,

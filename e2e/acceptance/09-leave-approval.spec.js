@@ -1,6 +1,6 @@
 import { confirmPicker, expect, test } from '../support';
 
-test('check 9: one tap approves leave and notifies the guard', async ({
+test('9. One tap approves leave and notifies the guard', async ({
   company,
   server,
   openPhone,

@@ -11,7 +11,7 @@ async function walkTour(phone, checkpoints) {
   await expect(phone.page.getByText('Tour completed')).toBeVisible();
 }
 
-test('a whole shift works from a cold start in flight mode', async ({
+test('A whole shift works from a cold start in flight mode', async ({
   company,
   server,
   openPhone,
