@@ -13,7 +13,10 @@ test('open shifts and the actions of a shift', async ({ openPhone }) => {
   await getButton(page, /^Take: /).scrollIntoViewIfNeeded();
   await captureScreen(page, 'staffing/open-shifts');
 
-  await page.getByRole('button', { name: /Harbour Logistics Park.*8 h/ }).first().click();
+  await page
+    .getByRole('button', { name: /Harbour Logistics Park.*8 h/ })
+    .first()
+    .click();
   await getButton(page, /^I can't work/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'staffing/shift-actions');
   await getButton(page, /^I can't work/).click();
@@ -79,6 +82,6 @@ test('filling a week', async ({ company, openPhone, setTime }) => {
   await captureScreen(page, 'staffing/fill-progress');
   await heldRequests[0].continue();
 
-  await expect(page.getByText('2 already working')).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByText('2 guards already working')).toBeVisible({ timeout: 20_000 });
   await captureScreen(page, 'staffing/fill-proposal', { isMainScreen: true });
 });

@@ -8,8 +8,9 @@ from dev.accounts import get_test_password_hash
 from dev.seed.company import Sample
 from watchpost.accounts.models import Role, User
 from watchpost.core.local_time import get_local_date
-from watchpost.core.rows import add_row, add_rows, list_rows
+from watchpost.core.rows import add_row, add_rows, get_row, list_rows
 from watchpost.scheduling.models import Shift, ShiftStatus
+from watchpost.sites.models import Site
 from watchpost.staffing.models import (
     AvailabilityDay,
     Licence,
@@ -63,8 +64,8 @@ def _add_licences(sample: Sample, today: date) -> None:
     add_rows(build_licence(users[key], "First aid", 300) for key in _FIRST_AID_KEYS)
     add_row(build_licence(users["jonas"], "First aid", 24))
     add_row(build_licence(users["jonas"], "Fire warden", -40))
-    sample.sites["park"].required_licence_types = ["Guard licence"]
-    sample.sites["clinic"].required_licence_types = ["Guard licence", "First aid"]
+    get_row(Site, sample.sites["park"].id).required_licence_types = ["Guard licence"]
+    get_row(Site, sample.sites["clinic"].id).required_licence_types = ["Guard licence", "First aid"]
 
 
 def _add_availability(sample: Sample, today: date) -> None:

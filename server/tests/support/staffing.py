@@ -1,4 +1,3 @@
-
 from tests.support.clock import parse_local_time
 from tests.support.http import get_body
 from tests.support.scheduling import add_shift

@@ -11,8 +11,8 @@ export function useDescribeShift() {
         formatTimeRange(start_at, end_at),
         formatDuration(getMinutesBetween(start_at, end_at)),
       ),
-    /** `Linden Clinic · Mon 11 Jan · 22:00 – 06:00` */
+    /** `Linden Clinic`, and on a second line `Mon 11 Jan · 22:00 – 06:00` */
     describeShift: ({ site_name, start_at, end_at }) =>
-      joinDetails(site_name, formatDate(start_at), formatTimeRange(start_at, end_at)),
+      `${site_name}\n${joinDetails(formatDate(start_at), formatTimeRange(start_at, end_at))}`,
   };
 }

@@ -55,7 +55,8 @@ class Constraints:
         guards_by_site = defaultdict(set)
         guard_indexes = {guard_id: guard for guard, guard_id in enumerate(self.guard_ids)}
         for guard_id, site_id in problem.known_sites:
-            guards_by_site[site_id].add(guard_indexes.get(guard_id))
+            if guard_id in guard_indexes:
+                guards_by_site[site_id].add(guard_indexes[guard_id])
         self._familiar_guards = [guards_by_site[slot.site_id] for slot in problem.slots]
 
         first_shifts: dict[Hashable, int] = {}
@@ -65,7 +66,7 @@ class Constraints:
         ]
         """By shift, the first shift that the rules cannot tell apart from it."""
         self.exclusions = self._find_exclusions()
-        """By shift, the shifts that the same guard cannot also get."""
+        """By shift, itself and the shifts that the same guard cannot also get."""
         self._is_candidate = cache(self._check_candidate)
 
     def is_candidate(self, guard: int, shift: int) -> bool:
@@ -74,6 +75,9 @@ class Constraints:
 
     def knows_site(self, guard: int, shift: int) -> bool:
         return guard in self._familiar_guards[shift]
+
+    def list_familiar_guards(self, shifts: Iterable[int]) -> set[int]:
+        return {guard for shift in shifts for guard in self._familiar_guards[shift]}
 
     def get_capacity(self, guard: int) -> int:
         return self._main_capacities[guard]
@@ -98,7 +102,9 @@ class Constraints:
 
     def list_cliques(self, shifts: Collection[int]) -> list[set[int]]:
         """Covers the exclusions among `shifts` with sets of which a guard gets at most one."""
-        neighbours = {shift: self.exclusions[shift].intersection(shifts) for shift in shifts}
+        neighbours = {
+            shift: self.exclusions[shift].intersection(shifts) - {shift} for shift in shifts
+        }
         uncovered = {shift: set(others) for shift, others in neighbours.items()}
         cliques = []
         for shift in sorted(shifts):
@@ -134,19 +140,18 @@ class Constraints:
         return is_eligible(GuardCalendar([first]), second, self._time_rules)
 
     def _find_exclusions(self) -> list[set[int]]:
+        """Compares only representatives, whose sets the shifts that they stand for share."""
         slots = self.problem.slots
-        exclusions: list[set[int]] = [set() for _slot in slots]
-        results: dict[Hashable, bool] = {}
-        for shift, slot in enumerate(slots):
-            reach_end = slot.end_at + self._reach
-            for later_shift in range(shift + 1, len(slots)):
-                later_slot = slots[later_shift]
-                if later_slot.start_at >= reach_end:
+        members = defaultdict(set)
+        for shift, representative in enumerate(self.representatives):
+            members[representative].add(shift)
+        exclusions = {shift: set(group) for shift, group in members.items()}
+        representatives = sorted(members)
+        for index, shift in enumerate(representatives):
+            for later_shift in representatives[index + 1 :]:
+                if slots[later_shift].start_at >= slots[shift].end_at + self._reach:
                     break
-                key = slot.start_at, slot.end_at, later_slot.start_at, later_slot.end_at
-                if key not in results:
-                    results[key] = self._can_combine(slot, later_slot)
-                if not results[key]:
-                    exclusions[shift].add(later_shift)
-                    exclusions[later_shift].add(shift)
-        return exclusions
+                if not self._can_combine(slots[shift], slots[later_shift]):
+                    exclusions[shift] |= members[later_shift]
+                    exclusions[later_shift] |= members[shift]
+        return [exclusions[representative] for representative in self.representatives]

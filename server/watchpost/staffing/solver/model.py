@@ -43,17 +43,17 @@ class AssignmentModel:
             self._model.add_at_most_one(shift_choices)
 
     def maximize_coverage(self) -> None:
-        self._model.maximize(self._sum_covered_minutes())
+        """Maximizes covered minutes and then familiarity."""
+        familiar_choices = self._list_familiar_choices()
+        coverage_weight = len(familiar_choices) + 1
+        self._model.maximize(
+            coverage_weight * self._sum_covered_minutes() + LinearExpr.sum(familiar_choices)
+        )
 
     def maximize_preferences(self, covered_minutes: int) -> None:
         """Keeps `covered_minutes`, and maximizes familiarity and then fairness."""
         self._model.add(self._sum_covered_minutes() >= covered_minutes)
-        familiar_choices = [
-            choice
-            for guard, choices in self._choices.items()
-            for shift, choice in choices.items()
-            if self._constraints.knows_site(guard, shift)
-        ]
+        familiar_choices = self._list_familiar_choices()
         costs = [self._add_workload_cost(guard) for guard in self._choices]
         familiarity_weight = get_workload_cost(_MAX_WEEK_MINUTES) * len(costs)
         self._model.maximize(
@@ -76,6 +76,14 @@ class AssignmentModel:
             constraints.week_loads, constraints.week_capacities, strict=True
         ):
             self._model.add(sum_weighted_choices(choices, loads) <= capacities[guard])
+
+    def _list_familiar_choices(self) -> list[IntVar]:
+        return [
+            choice
+            for guard, choices in self._choices.items()
+            for shift, choice in choices.items()
+            if self._constraints.knows_site(guard, shift)
+        ]
 
     def _sum_covered_minutes(self) -> LinearExpr:
         durations = self._constraints.durations

@@ -1,31 +1,30 @@
 """Large neighbourhood search: CP-SAT replans a few guards at a time, from a greedy start.
 
 One model of 1,000 shifts and 200 guards has 200,000 variables, too many for the time limit. A
-company that fits into one neighbourhood is solved as a whole.
+small problem is solved as a whole.
 """
 
 import time
-from collections import Counter
-from collections.abc import Callable
-from dataclasses import replace
-from functools import cache
+from collections.abc import Callable, Iterable
 from itertools import chain
 from random import Random
 
 from ortools.sat.python.cp_model import CpSolver
 
-from watchpost.scheduling.eligibility import list_findings
 from watchpost.staffing.solver.constraints import Constraints
 from watchpost.staffing.solver.model import AssignmentModel, Plan, get_workload_cost
+from watchpost.staffing.solver.outcomes import list_outcomes
 from watchpost.staffing.solver.problem import Outcome, Problem
 
-_TIME_LIMIT_SECONDS = 6.0
-_COVERAGE_TIME_SHARE = 0.8
-_GROUP_SIZE = 5
-_OPEN_SAMPLE_SIZE = 30
-_STEP_TIME_LIMIT_SECONDS = 0.08
-_WHOLE_TIME_LIMIT_SECONDS = 2.0
-_MAX_IDLE_ROUNDS = 4
+_TIME_LIMIT_SECONDS = 5.0
+_COVERAGE_TIME_SHARE = 0.7
+_GROUP_SIZE = 3
+_OPEN_SAMPLE_SIZE = 15
+_STEP_TIME_LIMIT_SECONDS = 0.05
+_IDLE_STEPS_PER_GUARD = 3
+_MAX_WHOLE_GUARD_COUNT = 8
+_MAX_WHOLE_SHIFT_COUNT = 40
+_WHOLE_TIME_LIMIT_SECONDS = 1.0
 
 
 def solve_problem(problem: Problem, report_progress: Callable[[float], object]) -> list[Outcome]:
@@ -34,7 +33,7 @@ def solve_problem(problem: Problem, report_progress: Callable[[float], object]) 
     search.improve_plan(is_coverage_phase=True)
     search.improve_plan(is_coverage_phase=False)
     search.add_open_shifts()
-    return search.list_outcomes()
+    return list_outcomes(search.constraints, search.plan, lambda: report_progress(1.0))
 
 
 class Search:
@@ -42,13 +41,17 @@ class Search:
         self._start_time = time.monotonic()
         self._report_progress = report_progress
         self._random = Random(0)
-        self._constraints = Constraints(problem)
+        self.constraints = Constraints(problem)
         self.plan: Plan = {guard: set() for guard in range(len(problem.calendars))}
         self._open_shifts = set(range(len(problem.slots)))
+        self._is_solved_whole = (
+            len(self.plan) <= _MAX_WHOLE_GUARD_COUNT
+            and len(problem.slots) <= _MAX_WHOLE_SHIFT_COUNT
+        )
 
     def add_open_shifts(self) -> None:
         """Gives each open shift to the eligible guard who knows the site and works least."""
-        constraints = self._constraints
+        constraints = self.constraints
         minutes = {guard: self._get_minutes(guard, shifts) for guard, shifts in self.plan.items()}
         for shift in sorted(self._open_shifts, key=constraints.get_difficulty, reverse=True):
             self._report_progress(self._get_progress())
@@ -62,62 +65,50 @@ class Search:
                     break
 
     def improve_plan(self, *, is_coverage_phase: bool) -> None:
-        """Replans every guard once per round, until the rounds stop helping or time is up."""
+        """Replans groups of guards until that stops helping or the phase's time is up."""
         end_progress = _COVERAGE_TIME_SHARE if is_coverage_phase else 1
-        idle_rounds = 0
-        while idle_rounds < (1 if self._is_one_neighbourhood() else _MAX_IDLE_ROUNDS):
-            idle_rounds += 1
-            guards = self._random.sample(list(self.plan), len(self.plan))
-            if is_coverage_phase and not self._is_one_neighbourhood():
-                guards = [guard for guard in guards if self._has_spare_time(guard)]
-            for index in range(0, len(guards), _GROUP_SIZE):
-                is_covered = is_coverage_phase and not self._open_shifts
-                if is_covered or self._get_progress() >= end_progress:
-                    return
-                self._report_progress(self._get_progress())
-                if self._replan_guards(guards[index : index + _GROUP_SIZE], is_coverage_phase):
-                    idle_rounds = 0
-
-    def list_outcomes(self) -> list[Outcome]:
-        constraints, problem = self._constraints, self._constraints.problem
-        calendars = [
-            replace(calendar, slots=list(calendar.slots)) for calendar in problem.calendars.values()
-        ]
-        outcomes = {}
-        for guard, shifts in self.plan.items():
-            for shift in shifts:
-                calendars[guard].add_slot(problem.slots[shift])
-                outcomes[shift] = Outcome(
-                    problem.slots[shift].shift_id,
-                    constraints.guard_ids[guard],
-                    constraints.knows_site(guard, shift),
-                    [],
-                )
-
-        @cache
-        def count_reasons(shift: int) -> list[tuple[str, int]]:
+        max_idle_steps = 1 if self._is_solved_whole else _IDLE_STEPS_PER_GUARD * len(self.plan)
+        idle_steps = 0
+        while self.plan and idle_steps < max_idle_steps and self._get_progress() < end_progress:
+            if is_coverage_phase and not self._open_shifts:
+                return
             self._report_progress(self._get_progress())
-            slot = problem.slots[shift]
-            findings = (list_findings(calendar, slot, problem.rules) for calendar in calendars)
-            codes = Counter(items[0].code if items else "long_stretch" for items in findings)
-            return codes.most_common() or [("no_guards", 0)]
+            has_improved = self._replan_guards(
+                self._choose_guards(is_coverage_phase), is_coverage_phase
+            )
+            idle_steps = 0 if has_improved else idle_steps + 1
 
-        for shift in self._open_shifts:
-            reasons = count_reasons(constraints.representatives[shift])
-            outcomes[shift] = Outcome(problem.slots[shift].shift_id, None, False, reasons)
-        return [outcomes[shift] for shift in sorted(outcomes)]
+    def _choose_guards(self, is_coverage_phase: bool) -> list[int]:
+        """Returns guards who promise a gain, and random ones to complete the group."""
+        guards = list(self.plan)
+        if self._is_solved_whole:
+            return guards
+        if is_coverage_phase:
+            promising_guards = self._sample(filter(self._has_spare_time, guards), _GROUP_SIZE - 1)
+        else:
+            guard = self._random.choice(guards)
+            colleagues = self.constraints.list_familiar_guards(
+                shift for shift in self.plan[guard] if not self.constraints.knows_site(guard, shift)
+            )
+            promising_guards = [guard, *self._sample(colleagues, _GROUP_SIZE - 1)]
+        group = dict.fromkeys(promising_guards + self._sample(guards, _GROUP_SIZE))
+        return list(group)[:_GROUP_SIZE]
+
+    def _sample(self, indexes: Iterable[int], max_count: int) -> list[int]:
+        population = sorted(indexes)
+        return self._random.sample(population, min(max_count, len(population)))
 
     def _replan_guards(self, guards: list[int], is_coverage_phase: bool) -> bool:
         """Returns whether the plan has improved."""
         old_plan = {guard: self.plan[guard] for guard in guards}
         old_shifts = set().union(*old_plan.values())
-        sample_size = min(_OPEN_SAMPLE_SIZE, len(self._open_shifts))
-        open_sample = self._random.sample(sorted(self._open_shifts), sample_size)
-        model = AssignmentModel(self._constraints, old_plan, old_shifts.union(open_sample))
+        sample_size = _MAX_WHOLE_SHIFT_COUNT if self._is_solved_whole else _OPEN_SAMPLE_SIZE
+        open_sample = self._sample(self._open_shifts, sample_size)
+        model = AssignmentModel(self.constraints, old_plan, old_shifts.union(open_sample))
         if is_coverage_phase:
             model.maximize_coverage()
         else:
-            model.maximize_preferences(self._constraints.sum_minutes(old_shifts))
+            model.maximize_preferences(self.constraints.sum_minutes(old_shifts))
 
         new_plan = model.find_plan(self._create_solver())
         if new_plan is None or self._rate_plan(new_plan) <= self._rate_plan(old_plan):
@@ -127,7 +118,7 @@ class Search:
         return True
 
     def _create_solver(self) -> CpSolver:
-        solver, is_whole = CpSolver(), self._is_one_neighbourhood()
+        solver, is_whole = CpSolver(), self._is_solved_whole
         # One worker leaves a core to the server. Presolve costs more than it saves on a step.
         solver.parameters.num_workers = 1
         solver.parameters.cp_model_presolve = is_whole
@@ -140,7 +131,7 @@ class Search:
 
     def _rate_plan(self, plan: Plan) -> tuple[int, int, int]:
         """Returns covered minutes, familiar shifts and fairness, in order of precedence."""
-        constraints, items = self._constraints, plan.items()
+        constraints, items = self.constraints, plan.items()
         return (
             sum(constraints.sum_minutes(shifts) for shifts in plan.values()),
             sum(
@@ -150,15 +141,10 @@ class Search:
         )
 
     def _get_minutes(self, guard: int, shifts: set[int]) -> int:
-        return self._constraints.planned_minutes[guard] + self._constraints.sum_minutes(shifts)
+        return self.constraints.planned_minutes[guard] + self.constraints.sum_minutes(shifts)
 
     def _has_spare_time(self, guard: int) -> bool:
-        return self._constraints.get_capacity(guard) > self._constraints.sum_minutes(
-            self.plan[guard]
-        )
-
-    def _is_one_neighbourhood(self) -> bool:
-        return len(self.plan) <= _GROUP_SIZE and len(self._open_shifts) <= _OPEN_SAMPLE_SIZE
+        return self.constraints.get_capacity(guard) > self.constraints.sum_minutes(self.plan[guard])
 
     def _get_progress(self) -> float:
         return min(1.0, (time.monotonic() - self._start_time) / _TIME_LIMIT_SECONDS)

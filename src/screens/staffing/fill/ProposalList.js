@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Pill, Row, Stack, StatTile, Text, VirtualList } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { summarizeProposal } from '../../../lib/staffing';
-import { joinDetails } from '../../../lib/text';
 import { ShiftRow } from '../ShiftRow';
 
 function FilledEntry({ entry: { shift, guard_name, knows_site } }) {
@@ -24,7 +23,9 @@ function OpenEntry({ entry: { shift, reasons } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const texts = reasons.map(({ code, guard_count }) =>
-    t(`staffing.fill.reasons.${code}`, { number: guard_count }),
+    t(`staffing.fill.reasons.${code}`, {
+      guards: t('staffing.fill.guardCount', { count: guard_count }),
+    }),
   );
   return (
     <ShiftRow
@@ -33,7 +34,7 @@ function OpenEntry({ entry: { shift, reasons } }) {
       onPress={() => navigation.navigate('FindReplacement', { shiftId: shift.id })}
     >
       <Text variant="caption" color="warning">
-        {joinDetails(...texts)}
+        {texts.join('\n')}
       </Text>
     </ShiftRow>
   );

@@ -13,7 +13,7 @@ import {
 } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormat } from '../../../hooks/useFormat';
-import { listRequestActions } from '../../../lib/staffing';
+import { listRequestActions, needsAnswer } from '../../../lib/staffing';
 import { FindingList } from '../FindingList';
 import { useDescribeShift } from '../useDescribeShift';
 
@@ -22,15 +22,18 @@ import { useRequestActions } from './useRequestActions';
 
 const PRIMARY_ACTIONS = ['approve', 'accept'];
 
-function RequestedShift({ shift, newGuardName }) {
+function RequestedShift({ shift, newGuardId, newGuardName }) {
   const { t } = useTranslation();
   const { describeTimes } = useDescribeShift();
-  const recipient = newGuardName && t('staffing.requests.goesTo', { name: newGuardName });
+  const recipient =
+    newGuardId === useCurrentUser().id
+      ? t('staffing.requests.goesToYou')
+      : t('staffing.requests.goesTo', { name: newGuardName });
   return (
     <CardHeading
       leading={<DateTile date={shift.start_at} tone="neutral" />}
       title={shift.site_name}
-      subtitle={[describeTimes(shift), recipient].filter(Boolean).join('\n')}
+      subtitle={newGuardId ? `${describeTimes(shift)}\n${recipient}` : describeTimes(shift)}
     />
   );
 }
@@ -72,7 +75,8 @@ export function RequestCard({ request }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { kind, status, guard_name: name } = request;
-  const isOwn = request.guard_id === useCurrentUser().id;
+  const user = useCurrentUser();
+  const isOwn = request.guard_id === user.id;
   const title = isOwn
     ? t(`staffing.requests.ownTitles.${kind}`)
     : t(`staffing.requests.titles.${kind}`, { name });
@@ -85,13 +89,25 @@ export function RequestCard({ request }) {
         subtitle={formatDateTime(request.created_at)}
       />
       <Divider />
-      <RequestedShift shift={request.shift} newGuardName={request.colleague_name} />
-      {request.swap_shift && <RequestedShift shift={request.swap_shift} newGuardName={name} />}
-      {request.note ? <Text variant="subhead">{request.note}</Text> : null}
+      <RequestedShift
+        shift={request.shift}
+        newGuardId={request.colleague_id}
+        newGuardName={request.colleague_name}
+      />
+      {request.swap_shift && (
+        <RequestedShift
+          shift={request.swap_shift}
+          newGuardId={request.guard_id}
+          newGuardName={name}
+        />
+      )}
+      {request.note ? <Text>{request.note}</Text> : null}
       <FindingList findings={request.findings} />
-      <Row>
-        <Pill label={t(`staffing.requests.statuses.${status}`)} tone={STATUS_TONES[status]} />
-      </Row>
+      {!needsAnswer(request, user) && (
+        <Row>
+          <Pill label={t(`staffing.requests.statuses.${status}`)} tone={STATUS_TONES[status]} />
+        </Row>
+      )}
       <RequestButtons request={request} />
     </Card>
   );

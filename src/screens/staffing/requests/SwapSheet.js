@@ -13,7 +13,6 @@ import {
   Skeleton,
   useAppForm,
 } from '../../../components';
-import { joinDetails } from '../../../lib/text';
 import { requiredChoice } from '../../../lib/validation';
 import { ShiftRow } from '../ShiftRow';
 import { useDescribeShift } from '../useDescribeShift';
@@ -40,7 +39,7 @@ function SwapOptions({ options }) {
               key={option.id}
               shift={option}
               title={option.guard_name}
-              subtitle={joinDetails(option.site_name, describeTimes(option))}
+              subtitle={`${option.site_name}\n${describeTimes(option)}`}
               role="radio"
               aria-checked={isSelected}
               trailing={
@@ -63,6 +62,7 @@ export function SwapSheet({ shift, onClose }) {
   const { t } = useTranslation();
   const { describeShift } = useDescribeShift();
   const query = useListSwapOptionsQuery({ shiftId: shift.id }, { refetchOnMountOrArgChange: true });
+  const hasOptions = query.data?.items.length > 0;
   const createRequest = useCreateRequest('swap', shift);
   const form = useAppForm({
     schema,
@@ -80,12 +80,12 @@ export function SwapSheet({ shift, onClose }) {
       title={t('staffing.change.swap.title')}
       subtitle={describeShift(shift)}
       submitLabel={t('staffing.change.swap.submit')}
-      {...(!query.data?.items.length && { footer: null })}
+      {...(!hasOptions && { footer: null })}
       onClose={onClose}
     >
       <QueryState query={query} skeleton={<Skeleton rowCount={3} />}>
         {({ items }) =>
-          items.length > 0 ? (
+          hasOptions ? (
             <SwapOptions options={items} />
           ) : (
             <EmptyState
