@@ -27,6 +27,20 @@ test('sign-in', async ({ openPhone }) => {
   await captureScreen(page, 'auth/accept-invite-errors');
 });
 
+test('new password after a sign-in link', async ({ openPhone, server, company }) => {
+  const { email } = await company.addUser('guard', 'Mia Torres');
+  const invitationCode = await server.findMailCode(email);
+  await server.post('/auth/magic-link', { email });
+  await expect.poll(() => server.findMailCode(email)).not.toBe(invitationCode);
+  const { page, simulator } = await openPhone();
+  await expect(page.getByLabel('E-mail', { exact: true })).toBeVisible();
+
+  await simulator.openUrl(`watchpost://sign-in?code=${await server.findMailCode(email)}`);
+
+  await expect(page.getByText('Set a new password?')).toBeVisible();
+  await captureScreen(page, 'auth/new-password');
+});
+
 test('company setup', async ({ openPhone, server }) => {
   const { page } = await openPhone(await server.post('/dev/companies'));
   await page.getByLabel('Company name').fill('Nordwacht Security');

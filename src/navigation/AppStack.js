@@ -8,6 +8,12 @@ import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // By default iOS 26 goes back on a swipe anywhere, so a slipping finger would cancel an alarm hold.
+  fullScreenGestureEnabled: false,
+};
+
 /**
  * The navigation container with one stack. `children` are drawn above every screen.
  *
@@ -29,7 +35,7 @@ export function AppStack({ initialRouteName, includesScreen, extraScreens = {}, 
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
         {/* With an explicit `card`, iOS would push a screen behind an open modal screen. */}
         {screens.map(([name, { component, presentation }]) => (
           <Stack.Screen key={name} name={name} component={component} options={{ presentation }} />

@@ -34,6 +34,14 @@ it('sends no alarm when the button is released early', async () => {
   expect(screen.queryByText('Keep holding')).not.toBeOnTheScreen();
 });
 
+it("asks for confirmation on VoiceOver's double tap", async () => {
+  await renderApp({ account: guard });
+
+  fireEvent(await findAlarmButton(), 'accessibilityTap');
+
+  expect(await screen.findByRole('button', { name: 'Raise alarm' })).toBeOnTheScreen();
+});
+
 it('sends an alarm while the position request never resolves', async () => {
   await renderApp({
     account: guard,

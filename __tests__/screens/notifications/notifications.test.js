@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../../src/navigation/navigationRef';
 import { openDirectChat } from '../../support/chat';
 import { renderApp } from '../../support/renderApp';
 import { createCompany } from '../../support/server';
@@ -118,4 +119,22 @@ it('leads from My shifts to the system settings while notifications are blocked'
   fireEvent.press(await screen.findByText('Notifications are turned off'));
 
   await waitUntil(() => simulator.getState().openedSettings.length === 1);
+});
+
+it.each([
+  { routeName: 'Leave', payload: { leave_request_id: 'request' } },
+  { routeName: 'MyTimesheet', payload: { category: 'time_records' } },
+])('opens $routeName for the tap that launched the app', async ({ routeName, payload }) => {
+  function reportLaunchTap(listener) {
+    listener(payload);
+    return () => {};
+  }
+
+  await renderApp({
+    account: guard,
+    prepare: ({ services }) =>
+      Object.assign(services.notifications, { subscribeToTaps: reportLaunchTap }),
+  });
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(routeName));
 });
