@@ -21,6 +21,8 @@ _CARD_HEADING_HEIGHT = 42
 _STEP_HEIGHT = 17
 _STEP_FONT_SIZE = 9
 _MAX_UNBROKEN_STEP_COUNT = 10
+# A page break leaves no single step on the next page.
+_SPLIT_RANGE = (2, -3)
 _TIME_WIDTH, _NAME_WIDTH = 52, 230
 _RESULT_WIDTH = CONTENT_WIDTH - _TIME_WIDTH - _NAME_WIDTH
 # A table row cannot be taller than a page.
@@ -75,7 +77,9 @@ def _build_tour(tour: TourEntry) -> Table:
             style.append(("BACKGROUND", (0, row_index), (-1, row_index), background))
         rows.append([step["time"], _create_name(step["name"]), result])
     widths = [_TIME_WIDTH, _NAME_WIDTH, _RESULT_WIDTH]
-    return Table(rows, widths, style=style, repeatRows=1, spaceAfter=_CARD_GAP)
+    return Table(
+        rows, widths, style=style, repeatRows=1, rowSplitRange=_SPLIT_RANGE, spaceAfter=_CARD_GAP
+    )
 
 
 def _create_name(name: str) -> Flowable | str:
