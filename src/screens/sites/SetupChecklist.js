@@ -43,6 +43,7 @@ function SetupStep({ step, number }) {
 /** Guides an empty company to its first shift, and renders nothing after that. */
 export function SetupChecklist() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const steps = useSetupSteps();
   if (!steps) return null;
 
@@ -70,6 +71,14 @@ export function SetupChecklist() {
         {steps.map((step, index) => (
           <SetupStep key={step.name} step={step} number={index + 1} />
         ))}
+      </ListCard>
+      <ListCard>
+        <ListItem
+          icon="download-outline"
+          title={t('imports.checklist.title')}
+          subtitle={t('imports.checklist.hint')}
+          onPress={() => navigation.navigate('Import')}
+        />
       </ListCard>
     </Stack>
   );
