@@ -17,6 +17,7 @@ SAVED_FILES = {
     "tabs": f"{HEADER}\n{LINE}".replace(",", "\t"),
     "padded cells": f"{HEADER}\n{LINE}".replace(",", " , "),
     "title and empty rows": f"sep=,\nSite,2027\n\n{HEADER}\n,,,,,\n{LINE}\n\n",
+    "line break in a cell": f"{HEADER}\n{LINE}".replace("1 Dock Road", '"1\xa0Dock\nRoad"'),
     "repeated header": f"{HEADER}\n{LINE}\n{HEADER}",
     "other case": f"{HEADER.upper()}\n{LINE}",
     "other order": "\n".join(",".join(line.split(",")[::-1]) for line in (HEADER, LINE)),

@@ -34,6 +34,7 @@ def test_site_joins_an_existing_client(admin, company):
         ("Acme,,depot,,53.5,9.9", "Site", "duplicate_row"),
         ("Acme,,Gate,,91,9.9", "Latitude", "invalid_input"),
         ("Acme,,Gate,,53.535.200,9.9", "Latitude", "invalid_number"),
+        ("Acme,,#REF!,,53.5,9.9", "Site", "formula_error"),
         (",,Gate,,53.5,9.9", "Client", "invalid_input"),
         ("Acme,,Gate,,53,5,9,9", None, "too_many_values"),
     ],

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.http import get_error, run_concurrently
 from tests.support.imports import confirm_import, list_problems, post_import, preview_import
 from tests.support.mail import fail_mail_delivery
@@ -93,6 +95,15 @@ def test_generated_employee_number_avoids_those_of_later_rows(admin):
     confirm_import(admin, "staff", content)
 
     assert list_guards(admin, "employee_number") == ["1002", "1001"]
+
+
+@pytest.mark.parametrize("number", ["7.001", "7,001", "7001.0", "7.00E+03"])
+def test_reformatted_employee_number_is_refused(admin, number):
+    content = f"Name;E-mail;Employee number\nNora;nora@example.com;{number}"
+
+    preview = preview_import(admin, "staff", content)
+
+    assert list_problems(preview) == [(2, "Employee number", "ambiguous_number")]
 
 
 def test_first_and_last_name_columns_are_joined(admin):

@@ -15,6 +15,7 @@ from watchpost.core.languages import Language
 from watchpost.core.local_time import resolve_local_time
 from watchpost.imports.schemas import DateOrder
 from watchpost.imports.text import fold_text
+from watchpost.imports.xlsx_reader import format_serial_date
 
 AMBIGUOUS_DATE_CODE = "ambiguous_date"
 
@@ -45,6 +46,8 @@ _TIME = re.compile(
     r" ?(?:(?P<period>[ap])\.? ?m\.?|uhr|h)?",
     re.ASCII,
 )
+# A date of the years 2009 to 2064 that has lost its cell format.
+_SERIAL_DATE = re.compile(r"[45]\d{4}(?:[.,]\d+)?", re.ASCII)
 _UTC_OFFSET = re.compile(r"(?:z|[+-]\d\d:?\d\d)$")
 _MONTH_NUMBERS = {
     fold_text(name).rstrip("."): number
@@ -99,6 +102,8 @@ def parse_time(text: str, local_date: date, zone: ZoneInfo) -> datetime:
 def _split_date(text: str, order: DateOrder | None) -> tuple[date, str]:
     """Returns the date, and the text of the time that follows it."""
     folded_text = fold_text(text)
+    if _SERIAL_DATE.fullmatch(text):
+        folded_text = format_serial_date(float(text.replace(",", ".")))
     with suppress(ValueError):
         if match := _UNORDERED_DATE.fullmatch(folded_text):
             return _resolve_unordered_date(match, order), match["time"] or ""

@@ -2,6 +2,7 @@ from collections.abc import Hashable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import NamedTuple
 
 from flask_babel import gettext as _
 
@@ -9,6 +10,16 @@ from watchpost.core.errors import ForbiddenError, RuleError
 from watchpost.imports.columns import Layout
 from watchpost.imports.schemas import ImportProblem, ImportRowStatus
 from watchpost.imports.text import shorten_text
+
+MAX_COLUMN_COUNT = 100
+
+
+class Record(NamedTuple):
+    """A row of a CSV file or a worksheet as text, so that both share every later step."""
+
+    line_number: int
+    """The row number that a spreadsheet program shows."""
+    cells: list[str]
 
 
 @dataclass(eq=False)

@@ -6,17 +6,18 @@ from itertools import islice
 
 from flask_babel import format_decimal
 from flask_babel import gettext as _
+from openpyxl.cell.cell import ERROR_CODES
 
 from watchpost.core.errors import RuleError, TooLargeError
-from watchpost.imports import file_formats
 from watchpost.imports.columns import Layout, index_terms
-from watchpost.imports.file_formats import Record
-from watchpost.imports.rows import ImportRow
-from watchpost.imports.text import normalize_keyword, shorten_text
+from watchpost.imports.csv_reader import CSV_DELIMITERS, decode_csv, read_csv_records
+from watchpost.imports.rows import MAX_COLUMN_COUNT, ImportRow, Record
+from watchpost.imports.text import join_lines, normalize_keyword, shorten_text
+from watchpost.imports.xlsx_reader import XlsxReader, is_workbook
 
 MAX_ROW_COUNT = 10_000
 _MAX_RECORD_COUNT_BEFORE_HEADER = 30
-_MAX_COLUMN_COUNT = 100
+_MULTILINE_KEYS = ("instruction", "notes")
 
 
 @dataclass(frozen=True)
@@ -35,29 +36,24 @@ class _Header:
 
 
 def read_table(content: bytes, layout: Layout) -> ImportTable:
-    if file_formats.is_workbook(content):
+    if is_workbook(content):
         return _read_workbook(content, layout)
-    text = file_formats.decode_csv(content)
+    text = decode_csv(content)
     headers = {
-        delimiter: _find_header(
-            file_formats.read_csv_records(text, delimiter, is_strict=False), layout
-        )
-        for delimiter in file_formats.CSV_DELIMITERS
+        delimiter: _find_header(read_csv_records(text, delimiter, is_strict=False), layout)
+        for delimiter in CSV_DELIMITERS
     }
     delimiter = max(headers, key=lambda delimiter: len(headers[delimiter].keys))
-    return _build_table(file_formats.read_csv_records(text, delimiter), headers[delimiter], layout)
+    return _build_table(read_csv_records(text, delimiter), headers[delimiter], layout)
 
 
 def _read_workbook(content: bytes, layout: Layout) -> ImportTable:
-    sheets = file_formats.list_worksheets(content)
-    headers = {
-        sheet: _find_header(file_formats.read_worksheet_records(sheet), layout) for sheet in sheets
-    }
-    if not headers:
-        raise _create_missing_columns_error(list(layout.required_keys), layout)
+    reader = XlsxReader(content)
+    sheets = reader.sheet_names
+    headers = {sheet: _find_header(reader.read_records(sheet), layout) for sheet in sheets}
     sheet = min(headers, key=lambda sheet: _rank_header(headers[sheet]))
-    sheet_name = sheet.title if len(sheets) > 1 else None
-    records = file_formats.read_worksheet_records(sheet)
+    sheet_name = sheets[sheet] if len(sheets) > 1 else None
+    records = reader.read_records(sheet)
     return _build_table(records, headers[sheet], layout, sheet_name)
 
 
@@ -66,7 +62,7 @@ def _find_header(records: Iterator[Record], layout: Layout) -> _Header:
     keys_by_keyword = index_terms(layout.columns)
     candidates = [_Header(Record(0, []), {}, list(layout.required_keys))]
     for record in islice(records, _MAX_RECORD_COUNT_BEFORE_HEADER):
-        keywords = map(normalize_keyword, record.cells[:_MAX_COLUMN_COUNT])
+        keywords = [text and normalize_keyword(text) for text in record.cells[:MAX_COLUMN_COUNT]]
         keys = {
             index: keys_by_keyword[keyword]
             for index, keyword in enumerate(keywords)
@@ -101,7 +97,7 @@ def _build_table(
         )
     ignored_columns = [
         shorten_text(text)
-        for index, text in enumerate(header_cells[:_MAX_COLUMN_COUNT])
+        for index, text in enumerate(header_cells[:MAX_COLUMN_COUNT])
         if text and index not in header.keys
     ]
     return ImportTable(rows, ignored_columns, sheet_name)
@@ -110,12 +106,15 @@ def _build_table(
 def _build_row(record: Record, header: _Header, layout: Layout) -> ImportRow:
     values = record.cells
     cells = {
-        key: values[index]
+        key: values[index] if key in _MULTILINE_KEYS else join_lines(values[index])
         for index, key in header.keys.items()
         if index < len(values) and values[index]
     }
     row = ImportRow(layout, record.line_number, cells)
-    # An unquoted delimiter has moved every later value into the wrong column.
+    for key, text in cells.items():
+        if text in ERROR_CODES:
+            row.add_problem("formula_error", _("A formula has failed here. Enter the value."), key)
+    # In a CSV file, an unquoted delimiter has moved every later value into the wrong column.
     if any(values[len(header.record.cells) :]):
         message = _(
             "This row has more values than there are columns. "

@@ -4,6 +4,17 @@ import re
 import unicodedata
 
 _MAX_QUOTED_LENGTH = 60
+# Text that is copied from a phone's contacts or a web page carries these.
+_INVISIBLE_CHARACTERS = " \u200b\u200e\u200f\u202a\u202c\u202d\ufeff"
+
+
+def trim_text(text: str) -> str:
+    return text.strip().strip(_INVISIBLE_CHARACTERS)
+
+
+def join_lines(text: str) -> str:
+    """Replaces line breaks, tabs and no-break spaces with plain spaces."""
+    return text if text.isprintable() else " ".join(text.split())
 
 
 def fold_text(text: str) -> str:

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Button, EmptyState, ErrorState, Screen, VirtualList } from '../../components';
+import { Button, EmptyState, Screen, VirtualList } from '../../components';
 import { getPreviewOutcome, getRowGroup } from '../../lib/imports';
 import { useTheme } from '../../theme';
 
@@ -25,7 +25,18 @@ function PreviewBody({ kind, importState }) {
       <EmptyState icon="document-outline" tone="danger" title={title} message={error.message} />
     );
   }
-  if (error) return <ErrorState error={error} onRetry={reloadPreview} />;
+  if (error) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t('imports.preview.failed')}
+        message={error.message}
+        actionLabel={t('common.retry')}
+        onAction={reloadPreview}
+      />
+    );
+  }
   if (!preview) {
     const title = t('imports.preview.loading');
     return (

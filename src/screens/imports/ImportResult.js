@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, EmptyState, Screen, Stack } from '../../components';
+import { Banner, Button, EmptyState, Screen } from '../../components';
 import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { getNextKind, IMPORT_KINDS } from '../../lib/imports';
 
@@ -15,7 +15,7 @@ export function ImportResult({ kind, result }) {
     <Screen
       title={t(`imports.kinds.${kind}.title`)}
       footer={
-        <Stack gap="sm" flex>
+        <>
           {nextKind && (
             <Button
               label={t('imports.result.next', { title: t(`imports.kinds.${nextKind}.title`) })}
@@ -27,7 +27,7 @@ export function ImportResult({ kind, result }) {
             label={t(`imports.kinds.${kind}.open`)}
             onPress={() => openRoute(IMPORT_KINDS[kind].route)}
           />
-        </Stack>
+        </>
       }
     >
       <EmptyState

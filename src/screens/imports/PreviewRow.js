@@ -4,14 +4,15 @@ import { ListItem, Pill, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { getRowGroup } from '../../lib/imports';
 import { joinDetails } from '../../lib/text';
-import { toLocalDate } from '../../lib/time';
+import { useTheme } from '../../theme';
 
 const GROUP_TONES = { invalid: 'danger', warned: 'warning', new: 'success', existing: 'neutral' };
 
 function Problem({ problem: { column, value, message } }) {
   const { t } = useTranslation();
+  const { spacing } = useTheme();
   return (
-    <Stack gap="xxs">
+    <Stack gap="xxs" style={{ marginTop: spacing.xs }}>
       {column && (
         <Text variant="caption" weight="semibold" color="danger">
           {value ? t('imports.preview.cell', { column, value }) : column}
@@ -24,20 +25,17 @@ function Problem({ problem: { column, value, message } }) {
 
 export function PreviewRow({ row }) {
   const { t } = useTranslation();
-  const { timeZone, formatDate, formatTimeRange } = useFormat();
+  const { formatDate, formatTimeRange } = useFormat();
   const times =
     row.start_at &&
     row.end_at &&
-    joinDetails(
-      formatDate(toLocalDate(row.start_at, timeZone), 'full'),
-      formatTimeRange(row.start_at, row.end_at),
-    );
+    joinDetails(formatDate(row.start_at, 'full'), formatTimeRange(row.start_at, row.end_at));
 
   return (
     <ListItem
       title={row.title || t('imports.preview.unnamed')}
       titleColor={row.title ? 'text' : 'muted'}
-      subtitle={joinDetails(times, ...row.details)}
+      subtitle={[times, joinDetails(...row.details)].filter(Boolean).join('\n')}
       trailing={
         <Pill
           tone={GROUP_TONES[getRowGroup(row)]}

@@ -1,10 +1,6 @@
 import { useFileTransfer } from '../../hooks/useFileTransfer';
 import { useServices } from '../../hooks/useServices';
-
-const MIME_TYPES = {
-  csv: 'text/csv',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-};
+import { SPREADSHEET_MIME_TYPES } from '../../lib/spreadsheets';
 
 /**
  * Returns `shareTimesheet(params)`, which downloads an export and opens the share sheet. It takes
@@ -23,6 +19,6 @@ export function useShareTimesheet() {
       fileName: name,
       params: { ...params, format },
     });
-    await sharing.shareFile({ uri, name, mimeType: MIME_TYPES[format] });
+    await sharing.shareFile({ uri, name, mimeType: SPREADSHEET_MIME_TYPES[format] });
   };
 }

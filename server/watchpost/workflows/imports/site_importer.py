@@ -78,11 +78,12 @@ class SiteImporter(Importer):
 
     def _parse_client(self, row: ImportRow, name: str) -> None:
         """One of a new client's rows must give its e-mail address."""
-        if "contact_email" not in row.cells:
+        client_key, email = _get_client_key(row), row.cells.get("contact_email")
+        first_body = self._client_bodies.get(client_key)
+        if email is None or (first_body and first_body.contact_email == email):
             return
-        fields = {"name": name, "contact_email": row.cells["contact_email"]}
-        body = validate_payload(ClientCreate, fields)
-        first_body = self._client_bodies.setdefault(_get_client_key(row), body)
+        body = validate_payload(ClientCreate, {"name": name, "contact_email": email})
+        first_body = self._client_bodies.setdefault(client_key, body)
         if first_body.contact_email != body.contact_email:
             raise RuleError(
                 "conflicting_client_email",

@@ -1,3 +1,4 @@
+import re
 from uuid import UUID, uuid4
 
 from flask_babel import gettext as _
@@ -15,6 +16,8 @@ from watchpost.imports.text import normalize_keyword
 from watchpost.workflows.imports.importer import ImportContext, Importer
 
 _ROLES_BY_KEYWORD = index_terms(ROLE_TERMS)
+# 7001 as a spreadsheet can display it: 7.001, 7001.0 or 7.00E+03.
+_FORMATTED_NUMBER = re.compile(r"\d{1,3}([., ]\d{3})+|\d+[.,]0+|\d([.,]\d+)?[eE][+-]\d+")
 
 
 class StaffImporter(Importer):
@@ -43,6 +46,7 @@ class StaffImporter(Importer):
             row.is_existing = body.email in staff_emails
             if row.is_existing:
                 continue
+            _check_employee_number_format(row)
             with row.collect_problems("role"):
                 check_can_manage(self.context.actor, body.role)
             with row.collect_problems():
@@ -58,6 +62,12 @@ class StaffImporter(Importer):
 
     def save_rows(self) -> list[UUID]:
         return [user.id for user in create_users(list(self._new_bodies.values()))]
+
+
+def _check_employee_number_format(row: ImportRow) -> None:
+    if _FORMATTED_NUMBER.fullmatch(row.cells.get("employee_number", "")):
+        message = _("This looks like a reformatted number. Write it with digits only, like 7001.")
+        row.add_problem("ambiguous_number", message, "employee_number")
 
 
 def _parse_role(row: ImportRow) -> str:
