@@ -6,7 +6,7 @@ import pytest
 from openpyxl import Workbook
 from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH
 
-from watchpost.core.errors import RuleError
+from watchpost.core.errors import RuleError, TooLargeError
 from watchpost.imports.xlsx_reader import XlsxReader
 
 NAMESPACE = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"'
@@ -71,6 +71,14 @@ def test_hidden_sheet_is_not_listed():
     workbook.create_sheet("Old").sheet_state = "hidden"
 
     assert list(XlsxReader(save_workbook(workbook)).sheet_names.values()) == ["Sheet"]
+
+
+def test_references_to_a_shared_string_count_towards_the_size_limit():
+    rows_xml = '<row><c t="s"><v>0</v></c></row>' * 1000
+    content = build_workbook(rows_xml, f"<si><t>{'x' * 30_000}</t></si>")
+
+    with pytest.raises(TooLargeError):
+        read_rows(content)
 
 
 def test_sheet_with_a_dtd_is_refused():

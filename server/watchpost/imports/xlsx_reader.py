@@ -17,7 +17,6 @@ from flask_babel import gettext as _
 from openpyxl.styles.numbers import BUILTIN_FORMATS, is_date_format
 from openpyxl.utils import column_index_from_string
 from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH
-from openpyxl.utils.escape import unescape
 
 from watchpost.core.errors import RuleError, TooLargeError
 from watchpost.core.files import MEGABYTE
@@ -29,6 +28,7 @@ _MINUTES_PER_DAY = 24 * 60
 _MAIN = "{http://schemas.openxmlformats.org/spreadsheetml/2006/main}"
 _RELATIONSHIP = "{http://schemas.openxmlformats.org/package/2006/relationships}Relationship"
 _RELATIONSHIP_ID = "{http://schemas.openxmlformats.org/officeDocument/2006/relationships}id"
+_ESCAPED_CARRIAGE_RETURN = "_x000D_"
 _WORKBOOK_PATH = "xl/workbook.xml"
 _DAMAGED_FILE_ERRORS = (
     ArithmeticError,
@@ -57,9 +57,10 @@ def format_serial_date(day_count: float, epoch: datetime = WINDOWS_EPOCH) -> str
 
 class XlsxReader:
     def __init__(self, content: bytes) -> None:
+        self._shared_text_size = 0
         with _convert_damaged_file_errors():
             self._archive = ZipFile(BytesIO(content))
-            _check_uncompressed_size(self._archive)
+            _check_archive(self._archive)
             self._paths = set(self._archive.namelist())
             self.sheet_names = self._read_sheet_names()
             """The names of the visible worksheets, by their path in the archive."""
@@ -94,12 +95,18 @@ class XlsxReader:
         if not value:
             return ""
         if cell_type == "s":
-            return self._shared_strings[int(value)]
+            return self._read_shared_string(int(value))
         if cell_type != "n":
             return trim_text(value)
         if cell.get("s") in self._date_style_ids:
             return format_serial_date(float(value), self._epoch)
         return str(float(value)).removesuffix(".0")
+
+    def _read_shared_string(self, index: int) -> str:
+        # References to one long string are a second form of compression.
+        self._shared_text_size += len(self._shared_strings[index])
+        _check_uncompressed_size(self._shared_text_size)
+        return self._shared_strings[index]
 
     def _read_sheet_names(self) -> dict[str, str]:
         paths = {
@@ -153,14 +160,18 @@ class XlsxReader:
 def _read_string(element: Element) -> str:
     """Joins the runs of formatted text."""
     runs = [element, *element.findall(f"{_MAIN}r")]
-    return trim_text(unescape("".join(run.findtext(f"{_MAIN}t", "") for run in runs)))
+    text = "".join(run.findtext(f"{_MAIN}t", "") for run in runs)
+    return trim_text(text.replace(_ESCAPED_CARRIAGE_RETURN, ""))
 
 
-def _check_uncompressed_size(archive: ZipFile) -> None:
+def _check_archive(archive: ZipFile) -> None:
     # zipfile bounds its output only for these methods, which are those that XLSX allows.
     if any(entry.compress_type not in (ZIP_STORED, ZIP_DEFLATED) for entry in archive.infolist()):
         raise ValueError("An entry is neither stored nor deflated")
-    size = sum(entry.file_size for entry in archive.infolist())
+    _check_uncompressed_size(sum(entry.file_size for entry in archive.infolist()))
+
+
+def _check_uncompressed_size(size: int) -> None:
     if size > MAX_UNCOMPRESSED_SIZE:
         raise TooLargeError(
             "too_large",
