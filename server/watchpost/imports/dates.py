@@ -54,7 +54,7 @@ _MONTH_NUMBERS = {
     for language in Language
     for width in ("wide", "abbreviated")
     for context in ("format", "stand-alone")
-    for number, name in get_month_names(width, context, language).items()  # type: ignore[arg-type]
+    for number, name in get_month_names(width, context, language).items()
 } | {"mrz": 3, "maerz": 3}
 
 
