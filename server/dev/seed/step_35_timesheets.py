@@ -8,7 +8,7 @@ from sqlalchemy import delete, select
 
 from dev.seed.company import Sample
 from watchpost.core.database import get_session
-from watchpost.core.local_time import get_day_range, get_local_date, get_week_start
+from watchpost.core.local_time import get_local_date, get_week_start
 from watchpost.core.rows import add_row, get_row, list_rows
 from watchpost.scheduling.models import Shift, ShiftStatus
 from watchpost.sync.models import ReviewStatus, SyncReceipt
@@ -16,6 +16,9 @@ from watchpost.timekeeping.flags import add_flags
 from watchpost.timekeeping.models import Break, TimeEntry, TimeEntryFlag
 from watchpost.timesheets.entry_queries import get_entry_times
 from watchpost.timesheets.models import CorrectionRequest, EditAction, PayPeriod, TimeEntryEdit
+from watchpost.timesheets.period_service import add_period
+from watchpost.timesheets.queries import load_timesheet
+from watchpost.timesheets.schemas import TimesheetFilters, TimesheetRange
 
 
 def seed(sample: Sample) -> None:
@@ -119,15 +122,7 @@ def _add_period(sample: Sample, weeks_ago: int) -> PayPeriod:
     company = sample.company
     today = get_local_date(sample.current_time, company.zone)
     from_date = get_week_start(today, company.first_weekday) - timedelta(weeks=weeks_ago)
-    to_date = from_date + timedelta(days=6)
-    start_at, end_at = get_day_range(from_date, to_date, company.zone)
-    return add_row(
-        PayPeriod(
-            from_date=from_date,
-            to_date=to_date,
-            start_at=start_at,
-            end_at=end_at,
-            approved_by=sample.users["admin"].id,
-            created_at=end_at + timedelta(hours=33),
-        )
-    )
+    dates = TimesheetRange(from_date=from_date, to_date=from_date + timedelta(days=6))
+    period = add_period(sample.users["admin"].id, dates, load_timesheet(dates, TimesheetFilters()))
+    period.created_at = period.end_at + timedelta(hours=33)
+    return period

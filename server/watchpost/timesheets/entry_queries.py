@@ -8,8 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from watchpost.accounts.models import Company, User
-from watchpost.accounts.queries import get_company
+from watchpost.accounts.models import User
 from watchpost.core.clock import get_current_time
 from watchpost.core.rows import get_rows_by_id, list_rows
 from watchpost.sites.models import Site
@@ -17,7 +16,8 @@ from watchpost.timekeeping.models import Break, TimeEntry, TimeEntryFlag
 from watchpost.timesheets.entry_schemas import BreakTimes, EntryState, EntryTimes, TimesheetEntry
 from watchpost.timesheets.hours import convert_to_minutes, get_worked_time, sum_breaks
 from watchpost.timesheets.models import CorrectionRequest, CorrectionStatus
-from watchpost.timesheets.period_queries import check_period_unlocked
+from watchpost.timesheets.pay_calendar import PayCalendar
+from watchpost.timesheets.period_queries import check_period_unlocked, load_pay_calendar
 
 MAX_ENTRY_DURATION = timedelta(hours=24)
 """A longer entry is a forgotten check-out: it is never counted, and no edit can produce one."""
@@ -72,11 +72,14 @@ def get_entry_times(entry: TimeEntry) -> EntryTimes:
 
 
 def serialize_entries(batch: EntryBatch) -> list[TimesheetEntry]:
-    company = get_company()
+    if not batch.entries:
+        return []
+    dates = [entry.check_in_at.date() for entry in batch.entries]
+    calendar = load_pay_calendar(min(dates), max(dates))
     users = get_rows_by_id(User, [entry.guard_id for entry in batch.entries])
     sites = get_rows_by_id(Site, [entry.site_id for entry in batch.entries])
     return [
-        _serialize_entry(entry, batch, users[entry.guard_id], sites[entry.site_id], company)
+        _serialize_entry(entry, batch, users[entry.guard_id], sites[entry.site_id], calendar)
         for entry in batch.entries
     ]
 
@@ -114,11 +117,11 @@ def _get_state(entry: TimeEntry, has_pending_correction: bool) -> EntryState:
 
 
 def _serialize_entry(
-    entry: TimeEntry, batch: EntryBatch, guard: User, site: Site, company: Company
+    entry: TimeEntry, batch: EntryBatch, guard: User, site: Site, calendar: PayCalendar
 ) -> TimesheetEntry:
     breaks, state = batch.breaks_by_entry[entry.id], batch.states[entry.id]
     interval = entry.check_in_at, entry.check_out_at or get_current_time()
-    worked_minutes = convert_to_minutes(get_worked_time(interval, breaks, company))
+    worked_time = get_worked_time(interval, breaks, breaks_paid=calendar.has_paid_breaks(entry))
     return TimesheetEntry(
         id=entry.id,
         shift_id=entry.shift_id,
@@ -132,7 +135,7 @@ def _serialize_entry(
         check_out_at=entry.check_out_at,
         breaks=[BreakTimes.model_validate(row) for row in breaks],
         state=state,
-        worked_minutes=worked_minutes if state == EntryState.COUNTED else None,
+        worked_minutes=convert_to_minutes(worked_time) if state == EntryState.COUNTED else None,
         break_minutes=convert_to_minutes(sum_breaks(breaks, interval)),
         flags=entry.flags,
         needs_review=entry.needs_review,

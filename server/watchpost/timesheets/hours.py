@@ -1,18 +1,16 @@
 """The arithmetic of timesheets: pure functions of entries, breaks and company settings."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from watchpost.accounts.models import Company
-from watchpost.core.local_time import get_day_range, get_local_date, get_overlap, get_week_start
+from watchpost.core.local_time import get_overlap, get_week_start
 from watchpost.scheduling.models import Shift
 from watchpost.timekeeping.models import Break, TimeEntry
+from watchpost.timesheets.pay_calendar import Interval, PayCalendar
 
-Interval = tuple[datetime, datetime]
 _ZERO = timedelta()
 
 
@@ -34,10 +32,6 @@ def convert_to_minutes(duration: timedelta) -> float:
     return duration / timedelta(minutes=1)
 
 
-def list_dates(from_date: date, to_date: date) -> list[date]:
-    return [from_date + timedelta(days=index) for index in range((to_date - from_date).days + 1)]
-
-
 def sum_breaks(breaks: Iterable[Break], interval: Interval) -> timedelta:
     """Counts only what lies inside `interval`. A break that was never ended lasts until its end."""
     return sum(
@@ -45,34 +39,40 @@ def sum_breaks(breaks: Iterable[Break], interval: Interval) -> timedelta:
     )
 
 
-def get_worked_time(interval: Interval, breaks: Iterable[Break], company: Company) -> timedelta:
+def get_worked_time(interval: Interval, breaks: Iterable[Break], *, breaks_paid: bool) -> timedelta:
     elapsed = interval[1] - interval[0]
-    return elapsed if company.breaks_paid else elapsed - sum_breaks(breaks, interval)
+    return elapsed if breaks_paid else elapsed - sum_breaks(breaks, interval)
 
 
-def split_shifts(shifts: Iterable[Shift], zone: ZoneInfo) -> list[DaySegment]:
+def split_shifts(shifts: Iterable[Shift], calendar: PayCalendar) -> list[DaySegment]:
     return [
         DaySegment(local_date, shift.guard_id, shift.site_id, planned=end_at - start_at)
         for shift in shifts
-        for local_date, (start_at, end_at) in _split_at_midnight(shift.start_at, shift.end_at, zone)
+        for local_date, (start_at, end_at) in calendar.split_at_midnight(
+            shift.start_at, shift.end_at
+        )
     ]
 
 
 def split_entries(
-    entries: Iterable[TimeEntry], breaks_by_entry: Mapping[UUID, Sequence[Break]], company: Company
+    entries: Iterable[TimeEntry],
+    breaks_by_entry: Mapping[UUID, Sequence[Break]],
+    calendar: PayCalendar,
 ) -> list[DaySegment]:
     """Splits closed entries. Overtime is the time worked after the weekly limit was reached.
 
     `entries` must hold every counted entry of each guard since the start of the week.
     """
+    company = calendar.company
     weekly_limit = timedelta(hours=company.weekly_hour_limit)
     weekly_totals: dict[tuple[UUID, date], timedelta] = defaultdict(timedelta)
     segments = []
     for entry in sorted(entries, key=lambda entry: entry.check_in_at):
         breaks = breaks_by_entry.get(entry.id, [])
+        breaks_paid = calendar.has_paid_breaks(entry)
         end_at = entry.check_out_at or entry.check_in_at
-        for local_date, interval in _split_at_midnight(entry.check_in_at, end_at, company.zone):
-            worked = get_worked_time(interval, breaks, company)
+        for local_date, interval in calendar.split_at_midnight(entry.check_in_at, end_at):
+            worked = get_worked_time(interval, breaks, breaks_paid=breaks_paid)
             week_key = entry.guard_id, get_week_start(local_date, company.first_weekday)
             weekly_totals[week_key] += worked
             excess = max(weekly_totals[week_key] - weekly_limit, _ZERO)
@@ -88,13 +88,3 @@ def split_entries(
                 )
             )
     return segments
-
-
-def _split_at_midnight(
-    start_at: datetime, end_at: datetime, zone: ZoneInfo
-) -> Iterator[tuple[date, Interval]]:
-    for local_date in list_dates(get_local_date(start_at, zone), get_local_date(end_at, zone)):
-        day_start, day_end = get_day_range(local_date, local_date, zone)
-        interval = max(start_at, day_start), min(end_at, day_end)
-        if interval[0] < interval[1]:
-            yield local_date, interval

@@ -1,4 +1,5 @@
-from datetime import date, datetime
+import datetime as dt
+from datetime import date, datetime, timedelta
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -7,6 +8,7 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from watchpost.core.models import Base, CompanyRow, reference
+from watchpost.leave.models import LeaveType
 
 
 class CorrectionStatus(StrEnum):
@@ -69,7 +71,39 @@ class PayPeriod(CompanyRow, Base):
     start_at: Mapped[datetime]
     """With `end_at`, the locked interval. A change of the company's time zone does not move it."""
     end_at: Mapped[datetime]
+    timezone: Mapped[str]
+    """The company's setting at the approval, as is `breaks_paid`."""
+    breaks_paid: Mapped[bool]
     approved_by: Mapped[UUID] = reference("users")
     reopened_by: Mapped[UUID | None] = reference("users")
     reopened_at: Mapped[datetime | None]
     reopen_reason: Mapped[str | None]
+
+
+class ApprovedSegment(CompanyRow, Base):
+    """A `DaySegment` as it was at its period's approval."""
+
+    __tablename__ = "approved_segments"
+    __table_args__ = (Index(None, "pay_period_id", "guard_id"),)
+
+    pay_period_id: Mapped[UUID] = reference("pay_periods")
+    date: Mapped[dt.date]
+    guard_id: Mapped[UUID | None] = reference("users")
+    site_id: Mapped[UUID] = reference("sites")
+    time_entry_id: Mapped[UUID | None] = reference("time_entries")
+    planned: Mapped[timedelta]
+    worked: Mapped[timedelta]
+    breaks: Mapped[timedelta]
+    overtime: Mapped[timedelta]
+
+
+class ApprovedLeaveDay(CompanyRow, Base):
+    """A day of leave as it was at its period's approval."""
+
+    __tablename__ = "approved_leave_days"
+    __table_args__ = (Index(None, "pay_period_id", "guard_id"),)
+
+    pay_period_id: Mapped[UUID] = reference("pay_periods")
+    date: Mapped[dt.date]
+    guard_id: Mapped[UUID] = reference("users")
+    type: Mapped[LeaveType]

@@ -1,15 +1,24 @@
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from dataclasses import fields
+from datetime import date, datetime, timedelta
+from uuid import UUID
 
 from flask_babel import gettext as _
 from sqlalchemy import Select, select
 
 from watchpost.accounts.models import User
+from watchpost.accounts.queries import get_company
+from watchpost.core.database import get_session
 from watchpost.core.errors import RuleError
-from watchpost.core.local_time import get_overlap
+from watchpost.core.local_time import get_day_range
 from watchpost.core.rows import find_row, get_rows_by_id, list_rows
-from watchpost.timesheets.models import PayPeriod
-from watchpost.timesheets.schemas import PayPeriodOut
+from watchpost.timesheets.hours import DaySegment
+from watchpost.timesheets.models import ApprovedLeaveDay, ApprovedSegment, PayPeriod
+from watchpost.timesheets.pay_calendar import PayCalendar
+from watchpost.timesheets.schemas import PayPeriodOut, TimesheetRange
+
+# Reaches the start of the week, and an entry or a change of time zone beyond it.
+_CALENDAR_MARGIN = timedelta(days=9)
 
 
 def select_locked_periods(range_start: datetime, range_end: datetime) -> Select[PayPeriod]:
@@ -36,12 +45,32 @@ def check_period_unlocked(start_at: datetime, end_at: datetime | None = None) ->
         )
 
 
-def is_range_fully_locked(range_start: datetime, range_end: datetime) -> bool:
-    overlaps = [
-        get_overlap((period.start_at, period.end_at), (range_start, range_end))
-        for period in list_rows(select_locked_periods(range_start, range_end))
-    ]
-    return sum(overlaps, timedelta()) == range_end - range_start
+def load_pay_calendar(from_date: date, to_date: date) -> PayCalendar:
+    company = get_company()
+    range_start, range_end = get_day_range(from_date, to_date, company.zone)
+    statement = select_locked_periods(range_start - _CALENDAR_MARGIN, range_end + _CALENDAR_MARGIN)
+    return PayCalendar(company, list_rows(statement.order_by(PayPeriod.created_at)))
+
+
+def list_approved_segments(
+    calendar: PayCalendar, dates: TimesheetRange, guard_filter: dict[str, UUID]
+) -> list[DaySegment]:
+    columns = [getattr(ApprovedSegment, field.name) for field in fields(DaySegment)]
+    statement = select(*columns).where(
+        ApprovedSegment.pay_period_id.in_([period.id for period in calendar.locked_periods]),
+        ApprovedSegment.date.between(dates.from_date, dates.to_date),
+    )
+    return [DaySegment(*row) for row in get_session().execute(statement.filter_by(**guard_filter))]
+
+
+def list_approved_leave_days(
+    calendar: PayCalendar, dates: TimesheetRange, guard_filter: dict[str, UUID]
+) -> list[ApprovedLeaveDay]:
+    statement = select(ApprovedLeaveDay).where(
+        ApprovedLeaveDay.pay_period_id.in_([period.id for period in calendar.locked_periods]),
+        ApprovedLeaveDay.date.between(dates.from_date, dates.to_date),
+    )
+    return list_rows(statement.filter_by(**guard_filter))
 
 
 def serialize_periods(periods: Sequence[PayPeriod]) -> list[PayPeriodOut]:

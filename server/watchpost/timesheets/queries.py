@@ -13,7 +13,7 @@ from sqlalchemy import select
 from watchpost.accounts.models import User
 from watchpost.accounts.queries import get_company
 from watchpost.core.errors import RuleError
-from watchpost.core.local_time import get_day_range, get_day_start, get_week_start
+from watchpost.core.local_time import get_week_start
 from watchpost.core.rows import get_row, get_rows_by_id, list_rows
 from watchpost.leave.models import LeaveStatus, LeaveType
 from watchpost.leave.queries import select_leave_in_range
@@ -30,6 +30,12 @@ from watchpost.timesheets.entry_queries import (
 )
 from watchpost.timesheets.entry_schemas import EntryState
 from watchpost.timesheets.hours import DaySegment
+from watchpost.timesheets.pay_calendar import Interval, PayCalendar, list_dates
+from watchpost.timesheets.period_queries import (
+    list_approved_leave_days,
+    list_approved_segments,
+    load_pay_calendar,
+)
 from watchpost.timesheets.schemas import (
     GuardTotals,
     SiteTotals,
@@ -47,6 +53,8 @@ Key = TypeVar("Key")
 class Timesheet:
     """`segments` and `leave_types` end at the range's boundaries. Shifts and entries are whole."""
 
+    interval: Interval
+    is_locked: bool
     shifts: list[Shift]
     batch: EntryBatch
     segments: list[DaySegment]
@@ -70,21 +78,26 @@ def check_date_range(dates: TimesheetRange) -> None:
 
 
 def load_timesheet(dates: TimesheetRange, filters: TimesheetFilters) -> Timesheet:
-    company = get_company()
-    range_start, range_end = get_day_range(dates.from_date, dates.to_date, company.zone)
+    """Locked dates have the figures that were approved. The others are computed."""
+    calendar = load_pay_calendar(dates.from_date, dates.to_date)
+    range_start, range_end = calendar.get_day_range(dates.from_date, dates.to_date)
     guard_filter = {"guard_id": get_row(User, filters.guard_id).id} if filters.guard_id else {}
     site_ids = _get_site_ids(filters)
 
     # Overtime depends on all of a guard's work since the week's start, at every site.
-    week_start = get_day_start(get_week_start(dates.from_date, company.first_weekday), company.zone)
+    week_start = calendar.get_day_start(
+        get_week_start(dates.from_date, get_company().first_weekday)
+    )
     batch = load_entry_batch(select_entries_near(week_start, range_end).filter_by(**guard_filter))
     counted = [entry for entry in batch.entries if batch.states[entry.id] == EntryState.COUNTED]
     shift_statement = select_shifts_in_range(range_start, range_end).filter_by(**guard_filter)
     shifts = list_rows(
         shift_statement.where(Shift.status.in_(_PLANNED_STATUSES), Shift.site_id.in_(site_ids))
     )
-    all_segments = hours.split_shifts(shifts, company.zone)
-    all_segments += hours.split_entries(counted, batch.breaks_by_entry, company)
+    computed = hours.split_shifts(shifts, calendar)
+    computed += hours.split_entries(counted, batch.breaks_by_entry, calendar)
+    all_segments = [segment for segment in computed if not calendar.is_date_locked(segment.date)]
+    all_segments += list_approved_segments(calendar, dates, guard_filter)
 
     segments = [
         segment
@@ -96,11 +109,18 @@ def load_timesheet(dates: TimesheetRange, filters: TimesheetFilters) -> Timeshee
         for entry in batch.entries
         if get_entry_end(entry, batch.states[entry.id]) > range_start and entry.site_id in site_ids
     ]
-    leave_types = _get_leave_types(dates, guard_filter)
+    leave_types = _get_leave_types(calendar, dates, guard_filter)
     if filters.client_id or filters.site_id:
         guard_ids = {segment.guard_id for segment in segments}
         leave_types = {key: value for key, value in leave_types.items() if key[0] in guard_ids}
-    return Timesheet(shifts, replace(batch, entries=entries), segments, leave_types)
+    return Timesheet(
+        interval=(range_start, range_end),
+        is_locked=all(map(calendar.is_date_locked, list_dates(dates.from_date, dates.to_date))),
+        shifts=shifts,
+        batch=replace(batch, entries=entries),
+        segments=segments,
+        leave_types=leave_types,
+    )
 
 
 def group_segments(
@@ -174,13 +194,15 @@ def _get_site_ids(filters: TimesheetFilters) -> set[UUID]:
 
 
 def _get_leave_types(
-    dates: TimesheetRange, guard_filter: dict[str, UUID]
+    calendar: PayCalendar, dates: TimesheetRange, guard_filter: dict[str, UUID]
 ) -> dict[tuple[UUID, date], LeaveType]:
     statement = select_leave_in_range(dates.from_date, dates.to_date, LeaveStatus.APPROVED)
-    return {
+    approved_days = list_approved_leave_days(calendar, dates, guard_filter)
+    return {(day.guard_id, day.date): day.type for day in approved_days} | {
         (request.guard_id, local_date): request.type
         for request in list_rows(statement.filter_by(**guard_filter))
-        for local_date in hours.list_dates(
+        for local_date in list_dates(
             max(request.from_date, dates.from_date), min(request.to_date, dates.to_date)
         )
+        if not calendar.is_date_locked(local_date)
     }

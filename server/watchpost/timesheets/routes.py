@@ -25,6 +25,7 @@ from watchpost.timesheets.schemas import (
     TimesheetQuery,
     TimesheetRange,
 )
+from watchpost.workflows.approve_period import approve_period
 
 blueprint = create_blueprint("timesheets")
 
@@ -87,7 +88,7 @@ def list_pay_periods(query: PageQuery) -> PayPeriodPage:
 @transactional
 def approve_pay_period(body: TimesheetRange) -> PayPeriodOut:
     """Approves a date range, which locks its time entries."""
-    return serialize_periods([period_service.approve_period(get_actor().id, body)])[0]
+    return serialize_periods([approve_period(get_actor().id, body)])[0]
 
 
 @blueprint.post("/pay-periods/<uuid:pay_period_id>/reopen")

@@ -3,10 +3,8 @@
 from uuid import UUID
 
 from watchpost.accounts.actor import Actor
-from watchpost.accounts.queries import get_company
 from watchpost.core.clock import get_current_time
 from watchpost.core.errors import NotFoundError
-from watchpost.core.local_time import get_day_range
 from watchpost.core.rows import get_rows_by_id, list_rows
 from watchpost.scheduling.models import ShiftStatus
 from watchpost.sites.models import Site
@@ -16,9 +14,8 @@ from watchpost.timesheets.correction_queries import (
     serialize_corrections,
 )
 from watchpost.timesheets.entry_queries import serialize_entries
-from watchpost.timesheets.hours import Interval, list_dates
 from watchpost.timesheets.models import CorrectionRequest
-from watchpost.timesheets.period_queries import is_range_fully_locked
+from watchpost.timesheets.pay_calendar import list_dates
 from watchpost.timesheets.schemas import (
     DayTotals,
     GuardTimesheet,
@@ -41,7 +38,7 @@ def build_overview(query: TimesheetQuery) -> TimesheetOverview:
         guards=queries.list_guard_totals(timesheet),
         sites=queries.list_site_totals(timesheet),
         unresolved_count=len(timesheet.unresolved_entries),
-        is_locked=is_range_fully_locked(*_get_interval(query)),
+        is_locked=timesheet.is_locked,
         **queries.sum_segments(timesheet.segments),
     )
 
@@ -50,7 +47,7 @@ def build_guard_timesheet(guard_id: UUID, dates: TimesheetRange) -> GuardTimeshe
     timesheet = queries.load_timesheet(dates, TimesheetFilters(guard_id=guard_id))
     [totals] = queries.list_guard_totals(timesheet, guard_id)
     segments = queries.group_segments(timesheet.segments, lambda segment: segment.date)
-    requests = select_missing_entry_requests(*_get_interval(dates)).filter_by(guard_id=guard_id)
+    requests = select_missing_entry_requests(*timesheet.interval).filter_by(guard_id=guard_id)
     return GuardTimesheet(
         **totals.model_dump(),
         days=[
@@ -66,12 +63,8 @@ def build_guard_timesheet(guard_id: UUID, dates: TimesheetRange) -> GuardTimeshe
         corrections=serialize_corrections(
             list_rows(requests.order_by(CorrectionRequest.created_at))
         ),
-        is_locked=is_range_fully_locked(*_get_interval(dates)),
+        is_locked=timesheet.is_locked,
     )
-
-
-def _get_interval(dates: TimesheetRange) -> Interval:
-    return get_day_range(dates.from_date, dates.to_date, get_company().zone)
 
 
 def _list_missed_shifts(timesheet: queries.Timesheet) -> list[MissedShift]:
