@@ -1,5 +1,6 @@
 """Files on the server's disk. A row refers to a file by its `stored_name`."""
 
+import fcntl
 import os
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -67,9 +68,12 @@ def store_file(file_name: str, content: bytes) -> Iterator[str]:
     stored_name = f"{uuid4()}-{secure_filename(file_name)[-_MAX_NAME_LENGTH:] or 'file'}"
     path = get_file_path(stored_name)
     try:
-        if write_error := run_in_thread(lambda: _try_durable_write(path, content)):
-            raise write_error
-        yield stored_name
+        with path.open("xb") as lock_file:
+            # Until the row is committed, this keeps `flask orphan-files` away from the file.
+            fcntl.flock(lock_file, fcntl.LOCK_EX)
+            if write_error := run_in_thread(lambda: _try_durable_write(path, content)):
+                raise write_error
+            yield stored_name
     except BaseException:
         path.unlink(missing_ok=True)
         raise
@@ -129,7 +133,7 @@ def _create_serializer() -> URLSafeSerializer:
 def _try_durable_write(path: Path, content: bytes) -> OSError | None:
     """Returns the error, because gevent prints the traceback of one raised in its thread pool."""
     try:
-        with path.open("xb") as file:
+        with path.open("wb") as file:
             file.write(content)
             file.flush()
             os.fsync(file.fileno())

@@ -6,6 +6,7 @@ import click
 from flask.cli import with_appcontext
 
 from watchpost.maintenance.backups import BackupError, create_backup, restore_backup
+from watchpost.maintenance.orphan_files import list_orphan_files
 
 _EXPECTED_ERRORS = (BackupError, OSError, subprocess.CalledProcessError, tarfile.TarError)
 
@@ -32,3 +33,15 @@ def run_restore(input_path: Path) -> None:
     except _EXPECTED_ERRORS as error:
         raise click.ClickException(str(error)) from error
     click.echo("Restored. Run `flask db upgrade`, then start the server.")
+
+
+@click.command("orphan-files")
+@click.option("--delete", "should_delete", is_flag=True, help="Also delete the listed files.")
+@with_appcontext
+def report_orphan_files(should_delete: bool) -> None:
+    """List the stored files that no row refers to. The server may keep running."""
+    # Not a job: with a wrong DATABASE_URL every file looks orphaned, which an operator notices.
+    for path in list_orphan_files():
+        click.echo(path)
+        if should_delete:
+            path.unlink(missing_ok=True)
