@@ -4,7 +4,15 @@ from sqlalchemy import delete, select
 
 from watchpost.core.clock import get_current_time
 from watchpost.core.database import get_session
-from watchpost.core.rows import add_row, add_rows, get_row, get_rows_by_id, list_rows, update_row
+from watchpost.core.rows import (
+    add_row,
+    add_rows,
+    get_row,
+    get_rows_by_id,
+    list_rows,
+    lock_row,
+    update_row,
+)
 from watchpost.sites.events import emit_site_changed
 from watchpost.sites.models import (
     Checkpoint,
@@ -15,7 +23,7 @@ from watchpost.sites.models import (
     Site,
     create_qr_code,
 )
-from watchpost.sites.route_service import revise_routes_with_checkpoint
+from watchpost.sites.route_service import lock_routes, revise_routes_with_checkpoint
 from watchpost.sites.schemas import CheckpointCreate, CheckpointUpdate
 from watchpost.sites.validation import NfcUidChecker
 
@@ -37,6 +45,8 @@ def create_checkpoints(bodies: Sequence[CheckpointCreate]) -> list[Checkpoint]:
 
 
 def update_checkpoint(checkpoint: Checkpoint, body: CheckpointUpdate) -> Checkpoint:
+    lock_routes(checkpoint.site_id)
+    checkpoint = lock_row(Checkpoint, checkpoint.id)
     changes = body.get_changes()
     if changes.get("nfc_uid", checkpoint.nfc_uid) != checkpoint.nfc_uid:
         NfcUidChecker([body.nfc_uid]).check_uid(body.nfc_uid)
@@ -58,6 +68,7 @@ def replace_qr_code(checkpoint: Checkpoint) -> Checkpoint:
 
 def delete_checkpoint(checkpoint: Checkpoint) -> None:
     """Deactivates the checkpoint instead if a route uses it, or once did."""
+    lock_routes(checkpoint.site_id)
     if _is_on_any_route(checkpoint):
         update_checkpoint(checkpoint, CheckpointUpdate(active=False))
         return

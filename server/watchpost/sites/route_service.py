@@ -5,14 +5,20 @@ from flask_babel import gettext as _
 from sqlalchemy import select
 
 from watchpost.core.errors import NotFoundError, RuleError
-from watchpost.core.rows import add_row, get_row, get_rows_by_id, list_rows, update_row
+from watchpost.core.rows import add_row, get_rows_by_id, list_rows, lock_row, update_row
 from watchpost.sites.events import emit_site_changed
 from watchpost.sites.models import Checkpoint, Route, RouteRevision, Site
 from watchpost.sites.schemas import RouteCreate, RouteUpdate
 
 
+def lock_routes(site_id: UUID) -> None:
+    """Serializes the changes to a site's routes with the removal of its checkpoints."""
+    lock_row(Site, site_id)
+
+
 def create_route(body: RouteCreate) -> Route:
-    _validate_checkpoints(get_row(Site, body.site_id).id, body.checkpoint_ids)
+    lock_routes(body.site_id)
+    _validate_checkpoints(body.site_id, body.checkpoint_ids)
     route = add_row(Route(**body.model_dump(), revision_id=uuid4()))
     _add_revision(route)
     emit_site_changed()
@@ -20,6 +26,8 @@ def create_route(body: RouteCreate) -> Route:
 
 
 def update_route(route: Route, body: RouteUpdate) -> Route:
+    lock_routes(route.site_id)
+    route = lock_row(Route, route.id)
     changes = body.get_changes()
     if "checkpoint_ids" in changes:
         _validate_checkpoints(route.site_id, changes["checkpoint_ids"])
