@@ -1,6 +1,7 @@
 from pathlib import Path
 from secrets import token_hex
 
+import email_validator
 from apiflask import APIFlask
 from cryptography.fernet import Fernet
 from flask import Response
@@ -29,6 +30,8 @@ def create_dev_config(data_directory: Path, public_url: str, database_url: str) 
 
 
 def create_dev_app(data_directory: Path, public_url: str) -> APIFlask:
+    # Allows addresses under the reserved `.test` domain.
+    email_validator.TEST_ENVIRONMENT = True
     config = create_dev_config(data_directory, public_url, IN_MEMORY_DATABASE_URL)
     clock, push_gateway, mailer = AdjustableClock(), RecordingPushGateway(), RecordingMailer()
     app = create_app(Dependencies(config, clock, push_gateway, mailer, run_task_inline))

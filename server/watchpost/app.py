@@ -14,6 +14,7 @@ from socketio import RedisManager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from watchpost.accounts.auth import select_language
+from watchpost.accounts.models import REFRESH_TOKEN_LIFETIME
 from watchpost.accounts.socket_auth import register_socket_events
 from watchpost.config import Config
 from watchpost.core.database import db, init_database
@@ -51,7 +52,7 @@ def create_app(dependencies: Dependencies) -> APIFlask:
         JWT_SECRET_KEY=jwt.Key.load(config.secret_key, "HS256"),
         MAX_CONTENT_LENGTH=_MAX_BODY_SIZE,
         JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
-        JWT_REFRESH_TOKEN_EXPIRES=timedelta(days=30),
+        JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
     )
     register_request_log(app)
     app.after_request(add_security_headers)

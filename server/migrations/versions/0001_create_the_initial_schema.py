@@ -329,6 +329,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("refresh_token_id", sa.Uuid(), nullable=False),
         sa.Column("previous_refresh_token_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("link_verified_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("push_token", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -343,6 +344,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "company_id", name=op.f("uq_devices_id_company_id")),
     )
     with op.batch_alter_table("devices", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_devices_expires_at"), ["expires_at"], unique=False)
         batch_op.create_index(batch_op.f("ix_devices_push_token"), ["push_token"], unique=False)
         batch_op.create_index(batch_op.f("ix_devices_user_id"), ["user_id"], unique=False)
 
@@ -546,6 +548,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "company_id", name=op.f("uq_mail_codes_id_company_id")),
     )
     with op.batch_alter_table("mail_codes", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_mail_codes_expires_at"), ["expires_at"], unique=False)
         batch_op.create_index(batch_op.f("ix_mail_codes_user_id"), ["user_id"], unique=False)
 
     op.create_table(
@@ -687,6 +690,8 @@ def upgrade() -> None:
         sa.Column("to_date", sa.Date(), nullable=False),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("breaks_paid", sa.Boolean(), nullable=False),
         sa.Column("approved_by", sa.Uuid(), nullable=False),
         sa.Column("reopened_by", sa.Uuid(), nullable=True),
         sa.Column("reopened_at", sa.DateTime(timezone=True), nullable=True),
@@ -870,6 +875,42 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_sync_receipts_user_id_created_at"),
             ["user_id", "created_at"],
+            unique=False,
+        )
+
+    op.create_table(
+        "approved_leave_days",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pay_period_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("vacation", "sick", "other", name="leavetype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_approved_leave_days_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_approved_leave_days_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["pay_period_id", "company_id"],
+            ["pay_periods.id", "pay_periods.company_id"],
+            name=op.f("fk_approved_leave_days_pay_period_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approved_leave_days")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_approved_leave_days_id_company_id")),
+    )
+    with op.batch_alter_table("approved_leave_days", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_approved_leave_days_pay_period_id_guard_id"),
+            ["pay_period_id", "guard_id"],
             unique=False,
         )
 
@@ -1636,6 +1677,53 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("alert_timers", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_alert_timers_check_at"), ["check_at"], unique=False)
+
+    op.create_table(
+        "approved_segments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pay_period_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("time_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("planned", sa.DateTime(), nullable=False),
+        sa.Column("worked", sa.DateTime(), nullable=False),
+        sa.Column("breaks", sa.DateTime(), nullable=False),
+        sa.Column("overtime", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_approved_segments_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id", "company_id"],
+            ["users.id", "users.company_id"],
+            name=op.f("fk_approved_segments_guard_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["pay_period_id", "company_id"],
+            ["pay_periods.id", "pay_periods.company_id"],
+            name=op.f("fk_approved_segments_pay_period_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            name=op.f("fk_approved_segments_site_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["time_entry_id", "company_id"],
+            ["time_entries.id", "time_entries.company_id"],
+            name=op.f("fk_approved_segments_time_entry_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approved_segments")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_approved_segments_id_company_id")),
+    )
+    with op.batch_alter_table("approved_segments", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_approved_segments_pay_period_id_guard_id"),
+            ["pay_period_id", "guard_id"],
+            unique=False,
+        )
 
     op.create_table(
         "breaks",

@@ -152,3 +152,31 @@ def test_deactivation_impact_names_shifts_open_entry_and_last_sync(company, admi
 
 def test_guard_cannot_set_on_duty(guard):
     assert guard.patch("/me", on_duty=True).status_code == 403
+
+
+def test_archived_client_takes_no_new_user(company, admin):
+    admin.delete(f"/clients/{company.client['id']}")
+    fields = {"email": "claire@example.com", "full_name": "Claire Dubois", "role": "client"}
+
+    response = admin.post("/users", client_id=company.client["id"], **fields)
+
+    assert get_error(response) == (422, "client_archived")
+
+
+def test_user_of_archived_client_can_be_deactivated(company, admin):
+    user_id = company.client_user.id
+    admin.delete(f"/clients/{company.client['id']}")
+
+    assert admin.update_row(f"/users/{user_id}", active=False)["active"] is False
+
+
+def test_profile_keeps_push_token(guard):
+    assert guard.update_row("/me", push_token="device-1")["push_token"] == "device-1"
+
+
+def test_profile_loses_push_token_to_later_user(guard, other_company):
+    guard.update_row("/me", push_token="device-1")
+
+    other_company.guard.update_row("/me", push_token="device-1")
+
+    assert guard.get_row("/me")["push_token"] is None

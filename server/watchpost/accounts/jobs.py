@@ -19,7 +19,13 @@ def record_planner_presence(_current_time: datetime) -> None:
             service.record_presence(user_ids)
 
 
+def delete_expired_credentials(current_time: datetime) -> None:
+    with cross_company_transaction(is_write=True):
+        service.delete_expired_credentials(current_time)
+
+
 JOBS = [
     Job(check_socket_access, DEADLINE_INTERVAL_SECONDS),
     Job(record_planner_presence, 10),
+    Job(delete_expired_credentials, interval_seconds=3600),
 ]

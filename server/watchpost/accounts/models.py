@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from watchpost.core.languages import Language
 from watchpost.core.models import Base, CompanyRow, reference
+
+REFRESH_TOKEN_LIFETIME = timedelta(days=30)
 
 
 class Role(StrEnum):
@@ -70,6 +72,10 @@ class User(CompanyRow, Base):
     deleted_at: Mapped[datetime | None]
 
 
+def compute_refresh_token_expiry() -> datetime:
+    return datetime.now(UTC) + REFRESH_TOKEN_LIFETIME
+
+
 class Device(CompanyRow, Base):
     """One sign-in, with its chain of refresh tokens. Deleting the row revokes its tokens."""
 
@@ -78,6 +84,8 @@ class Device(CompanyRow, Base):
     user_id: Mapped[UUID] = reference("users", index=True)
     refresh_token_id: Mapped[UUID]
     previous_refresh_token_id: Mapped[UUID | None]
+    expires_at: Mapped[datetime] = mapped_column(default=compute_refresh_token_expiry, index=True)
+    """When the latest refresh token expires, in real time like the token's own `exp`."""
     link_verified_at: Mapped[datetime | None]
     """Set by a magic link, which lets this device replace a forgotten password."""
     push_token: Mapped[str | None] = mapped_column(index=True)
@@ -97,4 +105,4 @@ class MailCode(CompanyRow, Base):
     user_id: Mapped[UUID] = reference("users", index=True)
     purpose: Mapped[CodePurpose]
     digest: Mapped[str] = mapped_column(unique=True)
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)

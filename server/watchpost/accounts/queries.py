@@ -5,6 +5,8 @@ from sqlalchemy import Select, bindparam, select
 
 from watchpost.accounts.actor import Actor
 from watchpost.accounts.models import PLANNER_ROLES, Company, Device, Role, User
+from watchpost.accounts.schemas import MeOut
+from watchpost.accounts.tokens import InvalidTokenError
 from watchpost.core.database import get_company_id, get_session
 from watchpost.core.languages import Language
 from watchpost.core.rows import find_row, get_row, list_rows
@@ -77,3 +79,11 @@ def list_push_tokens(user_id: UUID) -> list[str]:
 
 def get_user_language(user: User, company: Company) -> Language:
     return user.language or user.device_language or company.language
+
+
+def serialize_me(actor: Actor) -> MeOut:
+    statement = select(User, Device.push_token).join(Device, Device.user_id == User.id)
+    row = get_session().execute(statement.where(Device.id == actor.device_id)).first()
+    if row is None:
+        raise InvalidTokenError(f"device_id={actor.device_id} is revoked")
+    return MeOut.model_validate(row.User).model_copy(update={"push_token": row.push_token})

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from watchpost.accounts import invitations, queries, service
+from watchpost.accounts import invitations, queries, service, sign_in
 from watchpost.accounts.auth import get_actor, require_roles, transactional
 from watchpost.accounts.models import ALL_ROLES, PLANNER_ROLES, Company, Role, User
 from watchpost.accounts.schemas import (
@@ -33,17 +33,21 @@ users_blueprint = create_blueprint("users")
 @require_roles(*ALL_ROLES)
 @me_blueprint.output(MeOut)
 @transactional
-def get_me() -> User:
-    return get_row(User, get_actor().id)
+def get_me() -> MeOut:
+    return queries.serialize_me(get_actor())
 
 
 @me_blueprint.patch("/me")
 @require_roles(*ALL_ROLES)
 @me_blueprint.input(MeUpdate, arg_name="body")
 @me_blueprint.output(MeOut)
-@transactional
-def update_me(body: MeUpdate) -> User:
-    return service.update_me(get_actor(), body)
+def update_me(body: MeUpdate) -> MeOut:
+    actor = get_actor()
+    if "push_token" in body.model_fields_set:
+        sign_in.register_push_token(actor, body.push_token)
+    with write_transaction(actor.company_id):
+        service.update_me(actor, body)
+        return queries.serialize_me(actor)
 
 
 @company_blueprint.get("/company")

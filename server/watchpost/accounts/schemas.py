@@ -29,6 +29,7 @@ def _check_time_zone(name: str) -> str:
 
 TimeZoneName = Annotated[Name, AfterValidator(_check_time_zone)]
 NewPassword = Annotated[str, StringConstraints(min_length=10, max_length=128)]
+PushToken = Annotated[str, StringConstraints(max_length=4096, pattern=r"^[!-~]+$")]
 EnteredPassword = Annotated[str, StringConstraints(max_length=128)]
 
 
@@ -62,7 +63,7 @@ class PasswordChange(InputSchema):
 
 
 class PushTokenUpdate(InputSchema):
-    token: Annotated[str, StringConstraints(max_length=4096, pattern=r"^[!-~]+$")]
+    token: PushToken
 
 
 class CompanyUpdate(InputSchema):
@@ -150,9 +151,11 @@ class MeUpdate(InputSchema):
     phone: PhoneNumber | None = None
     language: Language | None = None
     on_duty: bool | MISSING = MISSING
+    push_token: PushToken | None = None
     muted_categories: Annotated[list[MutableCategory], Field(max_length=20)] | MISSING = MISSING
 
 
 class MeOut(UserOut):
     language: Language | None
     muted_categories: list[str]
+    push_token: str | None = Field(default=None, description="That of the calling device")

@@ -1,5 +1,5 @@
 from collections.abc import Collection, Sequence
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 from flask_babel import gettext as _
@@ -28,13 +28,12 @@ def update_company(body: CompanyUpdate) -> Company:
     return company
 
 
-def update_me(actor: Actor, body: MeUpdate) -> User:
+def update_me(actor: Actor, body: MeUpdate) -> None:
     if "on_duty" in body.model_fields_set and not actor.is_planner:
         raise ForbiddenError(f"role={actor.role} cannot set on_duty")
     user = get_row(User, actor.id)
-    update_row(user, body.get_changes())
+    update_row(user, body.get_changes("push_token"))
     emit_user_changed(user)
-    return user
 
 
 def create_user(body: UserCreate) -> User:
@@ -97,6 +96,11 @@ def record_presence(user_ids: Collection[UUID]) -> None:
     get_session().execute(
         update(User).where(User.id.in_(user_ids)).values(connected_until=connected_until)
     )
+
+
+def delete_expired_credentials(current_time: datetime) -> None:
+    get_session().execute(delete(MailCode).where(MailCode.expires_at <= current_time))
+    get_session().execute(delete(Device).where(Device.expires_at <= datetime.now(UTC)))
 
 
 def emit_user_changed(user: User) -> None:

@@ -8,7 +8,13 @@ from sqlalchemy import delete, select, update
 
 from watchpost.accounts.actor import Actor
 from watchpost.accounts.mail_codes import consume_code, create_magic_link_mail, get_code_company_id
-from watchpost.accounts.models import CodePurpose, Device, MailCode, User
+from watchpost.accounts.models import (
+    CodePurpose,
+    Device,
+    MailCode,
+    User,
+    compute_refresh_token_expiry,
+)
 from watchpost.accounts.passwords import hash_password, verify_password
 from watchpost.accounts.queries import find_user_with_access, select_users_with_access
 from watchpost.accounts.schemas import Credentials, InvitationAcceptance, PasswordChange, TokenPair
@@ -90,6 +96,7 @@ def rotate_refresh_token(claims: TokenClaims) -> TokenPair:
         if claims.token_id in (device.refresh_token_id, device.previous_refresh_token_id):
             device.previous_refresh_token_id = claims.token_id
             device.refresh_token_id = uuid4()
+            device.expires_at = compute_refresh_token_expiry()
             user.device_language = get_request_language() or user.device_language
             return create_token_pair(user, device)
         get_session().delete(device)
@@ -124,12 +131,13 @@ def change_password(actor: Actor, body: PasswordChange) -> None:
         )
 
 
-def register_push_token(actor: Actor, token: str) -> None:
+def register_push_token(actor: Actor, token: str | None) -> None:
     # The token's previous owner can be in another company.
     with cross_company_transaction(is_write=True):
-        get_session().execute(
-            update(Device).where(Device.push_token == token).values(push_token=None)
-        )
+        if token:
+            get_session().execute(
+                update(Device).where(Device.push_token == token).values(push_token=None)
+            )
         get_session().execute(
             update(Device).where(Device.id == actor.device_id).values(push_token=token)
         )

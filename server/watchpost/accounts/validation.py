@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 
 from flask_babel import gettext as _
-from sqlalchemy import select
+from sqlalchemy import inspect, select
 
 from watchpost.accounts.models import Role, User
 from watchpost.core.database import get_session
@@ -71,5 +71,12 @@ def _check_client(user: User) -> None:
             f"role={user.role} does not match client_id={user.client_id}",
             field="client_id",
         )
-    if user.client_id:
-        get_row(Client, user.client_id)
+    client = get_row(Client, user.client_id) if user.client_id else None
+    # An invitation is of no use to a user without access. Existing users stay editable.
+    if client and client.archived and inspect(user).transient:
+        raise RuleError(
+            "client_archived",
+            _("Restore %(name)s before inviting a user.", name=client.name),
+            f"client_id={client.id} is archived",
+            field="client_id",
+        )
