@@ -16,8 +16,8 @@ from watchpost.staffing.solver.model import AssignmentModel, Plan, get_workload_
 from watchpost.staffing.solver.outcomes import list_outcomes
 from watchpost.staffing.solver.problem import Outcome, Problem
 
-_TIME_LIMIT_SECONDS = 5.0
-_COVERAGE_TIME_SHARE = 0.7
+_TIME_LIMIT_SECONDS = 4.0
+_COVERAGE_TIME_SHARE = 0.8
 _GROUP_SIZE = 3
 _OPEN_SAMPLE_SIZE = 15
 _STEP_TIME_LIMIT_SECONDS = 0.05
