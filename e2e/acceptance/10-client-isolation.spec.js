@@ -2,7 +2,7 @@ import { expect, test } from '../support';
 import { addGuardShift } from '../support/guard';
 import { addClientUser, connectGuard } from '../support/patrol';
 
-test("Coverage shows only the client's own sites", async ({ company, openPhone }) => {
+test("10. Coverage shows only the client's own sites", async ({ company, openPhone }) => {
   const { site } = await company.addSite({ name: 'Harbour Logistics Park' });
   await company.addSite({ name: 'Linden Clinic' });
 

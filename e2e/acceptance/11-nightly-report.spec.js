@@ -19,7 +19,7 @@ function extractPdfText(pdf) {
   return text.toString().replace(/\s+/g, ' ');
 }
 
-test("the client opens a PDF that lists yesterday's scans", async ({
+test("11. The client opens a PDF that lists yesterday's scans", async ({
   company,
   server,
   openPhone,
