@@ -454,12 +454,12 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_leave_requests_company_id_status_to_date"),
-            ["company_id", "status", "to_date"],
-            unique=False,
+            batch_op.f("ix_leave_requests_guard_id_to_date"), ["guard_id", "to_date"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_leave_requests_guard_id_to_date"), ["guard_id", "to_date"], unique=False
+            batch_op.f("ix_leave_requests_status_company_id_to_date"),
+            ["status", "company_id", "to_date"],
+            unique=False,
         )
 
     op.create_table(
@@ -868,8 +868,8 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("sync_receipts", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_sync_receipts_company_id_review_status"),
-            ["company_id", "review_status"],
+            batch_op.f("ix_sync_receipts_review_status_company_id_created_at"),
+            ["review_status", "company_id", "created_at"],
             unique=False,
         )
         batch_op.create_index(
@@ -1005,6 +1005,13 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("id", "company_id", name=op.f("uq_messages_id_company_id")),
     )
+    with op.batch_alter_table("messages", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_messages_sender_id_conversation_id_sequence"),
+            ["sender_id", "conversation_id", "sequence"],
+            unique=False,
+        )
+
     op.create_table(
         "retired_tags",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1117,7 +1124,12 @@ def upgrade() -> None:
         )
         batch_op.create_index(batch_op.f("ix_shifts_series_id"), ["series_id"], unique=False)
         batch_op.create_index(
-            batch_op.f("ix_shifts_site_id_start_at"), ["site_id", "start_at"], unique=False
+            batch_op.f("ix_shifts_site_id_guard_id_start_at"),
+            ["site_id", "guard_id", "start_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_shifts_site_id_start_at_id"), ["site_id", "start_at", "id"], unique=False
         )
 
     op.create_table(
@@ -1196,18 +1208,22 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_incidents_company_id_status_occurred_at"),
-            ["company_id", "status", "occurred_at"],
-            unique=False,
-        )
-        batch_op.create_index(
             batch_op.f("ix_incidents_guard_id_occurred_at"),
             ["guard_id", "occurred_at"],
             unique=False,
         )
-        batch_op.create_index(batch_op.f("ix_incidents_shift_id"), ["shift_id"], unique=False)
         batch_op.create_index(
-            batch_op.f("ix_incidents_site_id_occurred_at"), ["site_id", "occurred_at"], unique=False
+            batch_op.f("ix_incidents_shift_id_company_id"), ["shift_id", "company_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_incidents_site_id_occurred_at_number"),
+            ["site_id", "occurred_at", "number"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_incidents_status_company_id_occurred_at"),
+            ["status", "company_id", "occurred_at"],
+            unique=False,
         )
 
     op.create_table(
@@ -1359,6 +1375,9 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_shift_requests_guard_id"), ["guard_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_shift_requests_shift_id"), ["shift_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_shift_requests_status"), ["status"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_shift_requests_swap_shift_id"), ["swap_shift_id"], unique=False
+        )
 
     op.create_table(
         "shift_revisions",
@@ -1476,18 +1495,23 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("time_entries", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_time_entries_check_out_at_site_id"),
+            ["check_out_at", "site_id"],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_time_entries_company_id_check_in_at_id"),
             ["company_id", "check_in_at", "id"],
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_time_entries_company_id_needs_review"),
-            ["company_id", "needs_review"],
+            batch_op.f("ix_time_entries_guard_id_check_in_at"),
+            ["guard_id", "check_in_at"],
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_time_entries_guard_id_check_in_at"),
-            ["guard_id", "check_in_at"],
+            batch_op.f("ix_time_entries_needs_review_company_id_check_in_at"),
+            ["needs_review", "company_id", "check_in_at"],
             unique=False,
         )
         batch_op.create_index(batch_op.f("ix_time_entries_shift_id"), ["shift_id"], unique=False)
@@ -1573,9 +1597,6 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_tour_runs_company_id_status"), ["company_id", "status"], unique=False
-        )
-        batch_op.create_index(
             batch_op.f("ix_tour_runs_deadline_check_at"), ["deadline_check_at"], unique=False
         )
         batch_op.create_index(
@@ -1585,11 +1606,21 @@ def upgrade() -> None:
             batch_op.f("ix_tour_runs_guard_id_status"), ["guard_id", "status"], unique=False
         )
         batch_op.create_index(
+            batch_op.f("ix_tour_runs_last_scanned_checkpoint_id"),
+            ["last_scanned_checkpoint_id"],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_tour_runs_route_id_started_at"), ["route_id", "started_at"], unique=False
         )
         batch_op.create_index(batch_op.f("ix_tour_runs_shift_id"), ["shift_id"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_tour_runs_site_id_started_at"), ["site_id", "started_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tour_runs_status_company_id_started_at"),
+            ["status", "company_id", "started_at"],
+            unique=False,
         )
 
     op.create_table(
@@ -1780,6 +1811,11 @@ def upgrade() -> None:
             name=op.f("uq_checkpoint_skips_tour_run_id_checkpoint_index"),
         ),
     )
+    with op.batch_alter_table("checkpoint_skips", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_checkpoint_skips_checkpoint_id"), ["checkpoint_id"], unique=False
+        )
+
     op.create_table(
         "correction_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1834,8 +1870,8 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("correction_requests", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_correction_requests_company_id_status_created_at"),
-            ["company_id", "status", "created_at"],
+            batch_op.f("ix_correction_requests_company_id_created_at_id"),
+            ["company_id", "created_at", "id"],
             unique=False,
         )
         batch_op.create_index(
@@ -1845,6 +1881,11 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             batch_op.f("ix_correction_requests_shift_id"), ["shift_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_correction_requests_status_company_id_created_at"),
+            ["status", "company_id", "created_at"],
+            unique=False,
         )
         batch_op.create_index(
             batch_op.f("ix_correction_requests_time_entry_id"), ["time_entry_id"], unique=False
@@ -1910,6 +1951,11 @@ def upgrade() -> None:
         ),
     )
     with op.batch_alter_table("scans", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_scans_checkpoint_id_scanned_at"),
+            ["checkpoint_id", "scanned_at"],
+            unique=False,
+        )
         batch_op.create_index(
             batch_op.f("ix_scans_company_id_scanned_at_id"),
             ["company_id", "scanned_at", "id"],
@@ -2086,6 +2132,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "company_id", name=op.f("uq_alerts_id_company_id")),
     )
     with op.batch_alter_table("alerts", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_alerts_checkpoint_id"), ["checkpoint_id"], unique=False
+        )
         batch_op.create_index(
             batch_op.f("ix_alerts_company_id_created_at_id"),
             ["company_id", "created_at", "id"],

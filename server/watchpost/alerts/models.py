@@ -71,7 +71,7 @@ class Alert(CompanyRow, Base):
     route_id: Mapped[UUID | None] = reference("routes")
     timer_id: Mapped[UUID | None] = reference("alert_timers")
     tour_run_id: Mapped[UUID | None] = reference("tour_runs", index=True)
-    checkpoint_id: Mapped[UUID | None] = reference("checkpoints")
+    checkpoint_id: Mapped[UUID | None] = reference("checkpoints", index=True)
     checkpoint_index: Mapped[int | None]
     skip_cause: Mapped[SkipCause | None]
     skip_reason: Mapped[str | None]

@@ -46,7 +46,10 @@ class ConversationState(CompanyRow, Base):
 
 class Message(CompanyRow, Base):
     __tablename__ = "messages"
-    __table_args__ = (UniqueConstraint("conversation_id", "sequence"),)
+    __table_args__ = (
+        UniqueConstraint("conversation_id", "sequence"),
+        Index(None, "sender_id", "conversation_id", "sequence"),
+    )
 
     conversation_id: Mapped[UUID] = reference("conversations")
     sequence: Mapped[int]

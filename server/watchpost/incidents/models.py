@@ -31,14 +31,16 @@ class Incident(CompanyRow, Base):
     __table_args__ = (
         UniqueConstraint("company_id", "number"),
         Index(None, "company_id", "occurred_at", "number"),
-        Index(None, "company_id", "status", "occurred_at"),
-        Index(None, "site_id", "occurred_at"),
+        Index(None, "status", "company_id", "occurred_at"),
+        Index(None, "site_id", "occurred_at", "number"),
         Index(None, "guard_id", "occurred_at"),
+        # For the foreign key, whose check otherwise reads all incidents when a shift is deleted.
+        Index(None, "shift_id", "company_id"),
     )
 
     number: Mapped[int]
     site_id: Mapped[UUID] = reference("sites")
-    shift_id: Mapped[UUID | None] = reference("shifts", index=True)
+    shift_id: Mapped[UUID | None] = reference("shifts")
     guard_id: Mapped[UUID] = reference("users")
     category: Mapped[IncidentCategory]
     severity: Mapped[int]

@@ -25,7 +25,7 @@ class LeaveRequest(CompanyRow, Base):
     __tablename__ = "leave_requests"
     __table_args__ = (
         Index(None, "guard_id", "to_date"),
-        Index(None, "company_id", "status", "to_date"),
+        Index(None, "status", "company_id", "to_date"),
         Index(None, "company_id", "created_at", "id"),
     )
 

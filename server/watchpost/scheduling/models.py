@@ -29,7 +29,8 @@ class Shift(CompanyRow, Base):
     __table_args__ = (
         Index(None, "company_id", "start_at", "id"),
         Index(None, "guard_id", "start_at"),
-        Index(None, "site_id", "start_at"),
+        Index(None, "site_id", "start_at", "id"),
+        Index(None, "site_id", "guard_id", "start_at"),
     )
 
     site_id: Mapped[UUID] = reference("sites")

@@ -72,7 +72,7 @@ class ShiftRequest(CompanyRow, Base):
     shift_id: Mapped[UUID] = reference("shifts", index=True)
     colleague_id: Mapped[UUID | None] = reference("users", index=True)
     """The owner of `swap_shift_id`, or the guard who accepted the offer."""
-    swap_shift_id: Mapped[UUID | None] = reference("shifts")
+    swap_shift_id: Mapped[UUID | None] = reference("shifts", index=True)
     note: Mapped[str | None]
     decided_by: Mapped[UUID | None] = reference("users")
     decided_at: Mapped[dt.datetime | None]

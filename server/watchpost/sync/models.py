@@ -21,7 +21,7 @@ class SyncReceipt(CompanyRow, Base):
     __table_args__ = (
         UniqueConstraint("user_id", "item_id", "content_digest"),
         Index(None, "user_id", "created_at"),
-        Index(None, "company_id", "review_status"),
+        Index(None, "review_status", "company_id", "created_at"),
     )
 
     user_id: Mapped[UUID] = reference("users")

@@ -26,7 +26,8 @@ class TimeEntry(CompanyRow, Base):
         Index(None, "company_id", "check_in_at", "id"),
         Index(None, "guard_id", "check_in_at"),
         Index(None, "site_id", "check_in_at"),
-        Index(None, "company_id", "needs_review"),
+        Index(None, "check_out_at", "site_id"),
+        Index(None, "needs_review", "company_id", "check_in_at"),
         Index(
             "uq_time_entries_open_guard_id",
             "company_id",

@@ -22,7 +22,8 @@ class CorrectionRequest(CompanyRow, Base):
 
     __tablename__ = "correction_requests"
     __table_args__ = (
-        Index(None, "company_id", "status", "created_at"),
+        Index(None, "company_id", "created_at", "id"),
+        Index(None, "status", "company_id", "created_at"),
         Index(None, "guard_id", "created_at"),
     )
 

@@ -26,7 +26,7 @@ class TourRun(CompanyRow, Base):
     __tablename__ = "tour_runs"
     __table_args__ = (
         Index(None, "company_id", "started_at", "id"),
-        Index(None, "company_id", "status"),
+        Index(None, "status", "company_id", "started_at"),
         Index(None, "site_id", "started_at"),
         Index(None, "route_id", "started_at"),
         Index(None, "guard_id", "status"),
@@ -45,7 +45,7 @@ class TourRun(CompanyRow, Base):
     checkpoint_count: Mapped[int]
     scan_count: Mapped[int] = mapped_column(default=0)
     last_scanned_at: Mapped[datetime | None]
-    last_scanned_checkpoint_id: Mapped[UUID | None] = reference("checkpoints")
+    last_scanned_checkpoint_id: Mapped[UUID | None] = reference("checkpoints", index=True)
     deadline_at: Mapped[datetime | None]
     """When the checkpoint at `next_index` is overdue, in the server's time."""
     deadline_check_at: Mapped[datetime | None] = mapped_column(index=True)
@@ -57,6 +57,7 @@ class Scan(CompanyRow, Base):
     __table_args__ = (
         UniqueConstraint("tour_run_id", "checkpoint_index"),
         Index(None, "company_id", "scanned_at", "id"),
+        Index(None, "checkpoint_id", "scanned_at"),
     )
 
     tour_run_id: Mapped[UUID] = reference("tour_runs")
@@ -76,7 +77,7 @@ class CheckpointSkip(CompanyRow, Base):
     __table_args__ = (UniqueConstraint("tour_run_id", "checkpoint_index"),)
 
     tour_run_id: Mapped[UUID] = reference("tour_runs")
-    checkpoint_id: Mapped[UUID] = reference("checkpoints")
+    checkpoint_id: Mapped[UUID] = reference("checkpoints", index=True)
     checkpoint_index: Mapped[int]
     skipped_at: Mapped[datetime]
     reason: Mapped[str | None]
