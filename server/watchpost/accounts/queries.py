@@ -32,6 +32,7 @@ _SELECT_ACTORS = (
     .where(_HAS_ACCESS)
 )
 _SELECT_ACTOR = _SELECT_ACTORS.where(Device.id == bindparam("device_id"))
+_SELECT_USER_IDS = select(User.id).where(_HAS_ACCESS, User.role.in_(bindparam("roles")))
 
 
 def get_company() -> Company:
@@ -61,7 +62,7 @@ def list_device_ids_with_access(device_ids: Collection[UUID]) -> list[UUID]:
 
 
 def list_user_ids(*roles: Role) -> list[UUID]:
-    return list_rows(select_user_ids_with_access().where(User.role.in_(roles)))
+    return list_rows(_SELECT_USER_IDS, roles=roles)
 
 
 def list_planner_ids() -> list[UUID]:

@@ -25,6 +25,9 @@ from watchpost.core.events import get_socket_server, get_user_room
 from watchpost.core.schemas import ErrorOut
 from watchpost.core.validation import validate_payload
 
+_ACCESS_CHECK_BATCH_SIZE = 500
+_ACCESS_CHECK_PAUSE_SECONDS = 0.001
+
 
 @dataclass(frozen=True)
 class SocketEvent:
@@ -61,9 +64,14 @@ def get_open_sockets() -> dict[str, OpenSocket]:
 
 
 def disconnect_unauthorized_sockets() -> None:
-    open_sockets = dict(get_open_sockets())
-    if not open_sockets:
-        return
+    """Checks in batches and yields between them, so that an alarm waits for one batch at most."""
+    open_sockets = list(get_open_sockets().items())
+    for index in range(0, len(open_sockets), _ACCESS_CHECK_BATCH_SIZE):
+        _disconnect_if_unauthorized(dict(open_sockets[index : index + _ACCESS_CHECK_BATCH_SIZE]))
+        get_socket_server().sleep(_ACCESS_CHECK_PAUSE_SECONDS)
+
+
+def _disconnect_if_unauthorized(open_sockets: dict[str, OpenSocket]) -> None:
     device_ids = {socket.claims.device_id for socket in open_sockets.values()}
     with cross_company_transaction():
         authorized_ids = set(list_device_ids_with_access(device_ids))

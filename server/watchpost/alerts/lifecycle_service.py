@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from watchpost.accounts.queries import list_planner_ids
 from watchpost.alerts.messages import build_alert_text
@@ -14,16 +14,18 @@ from watchpost.alerts.recipients import list_recipient_ids
 from watchpost.core.clock import get_current_time
 from watchpost.core.errors import RuleError
 from watchpost.core.events import emit_after_commit
-from watchpost.core.rows import add_row, find_row, list_rows
+from watchpost.core.rows import add_row, find_unique_row, list_rows
 from watchpost.notifications import service as notifications
 from watchpost.notifications.models import Category, Notification
 
 ESCALATION_INTERVAL = timedelta(seconds=60)
 
+_LOCK_ALERT = select(Alert).where(Alert.cause_key == bindparam("cause_key")).with_for_update()
+
 
 def find_alert(cause_key: str) -> Alert | None:
     """Locks the alert, so that a concurrent acknowledgement is not overwritten."""
-    return find_row(select(Alert).where(Alert.cause_key == cause_key).with_for_update())
+    return find_unique_row(_LOCK_ALERT, cause_key=cause_key)
 
 
 def raise_alert(alert: Alert) -> Alert:

@@ -19,6 +19,7 @@ from watchpost.core.local_time import get_day_range
 from watchpost.core.rows import find_row, get_row, get_rows_by_id, list_rows
 from watchpost.sites.models import Checkpoint, Route, Site
 from watchpost.timekeeping.models import TimeEntry
+from watchpost.timekeeping.queries import find_open_entry
 
 IS_UNCLOSED = Alert.status.in_([AlertStatus.OPEN, AlertStatus.ACKNOWLEDGED])
 IS_OPEN_ALARM = (Alert.type == AlertType.ALARM) & IS_UNCLOSED
@@ -112,7 +113,7 @@ def select_open_entries(guard_id: UUID) -> Select[TimeEntry]:
 
 
 def _list_timers(guard_id: UUID) -> list[AlertTimer]:
-    entry = find_row(select_open_entries(guard_id))
+    entry = find_open_entry(guard_id)
     if entry is None:
         return []
     route_ids = select(Route.id).where(Route.site_id == entry.site_id)

@@ -6,7 +6,7 @@ Every time parameter is in the server's time (`FieldItem.convert_to_server_time`
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from watchpost.alerts import timer_service
 from watchpost.alerts.lifecycle_service import (
@@ -23,22 +23,34 @@ from watchpost.sites.models import Route
 from watchpost.timekeeping.models import TimeEntry
 from watchpost.tours.models import Scan, TourRun
 
+_LOCK_LATE_CHECK_IN_ALERTS = (
+    select(Alert)
+    .where(Alert.shift_id == bindparam("shift_id"), Alert.type == AlertType.LATE_CHECK_IN)
+    .with_for_update()
+)
+_SELECT_TIMED_ROUTE_IDS = (
+    select(Route.id)
+    .where(Route.site_id == bindparam("site_id"))
+    .where(Route.tour_interval_min.is_not(None), ~Route.archived)
+    .order_by(Route.id)
+)
+_SELECT_OPEN_ENTRY_IDS = select(TimeEntry.id).where(
+    TimeEntry.guard_id == bindparam("guard_id"), TimeEntry.check_out_at.is_(None)
+)
+_LOCK_WELFARE_TIMERS = timer_service.select_locked_timers(
+    AlertTimer.time_entry_id.in_(_SELECT_OPEN_ENTRY_IDS)
+)
+
 
 def record_check_in(entry: TimeEntry, checked_in_at: datetime) -> None:
-    late_alerts = select(Alert).where(
-        Alert.shift_id == entry.shift_id, Alert.type == AlertType.LATE_CHECK_IN
-    )
-    for alert in list_rows(late_alerts.with_for_update()):
+    for alert in list_rows(_LOCK_LATE_CHECK_IN_ALERTS, shift_id=entry.shift_id):
         if checked_in_at <= alert.occurred_at:
             resolve_alert(alert, Resolution.CHECKED_IN_ON_TIME)
         else:
             mark_done_late(alert, checked_in_at)
 
     timer_service.start_welfare_timer(entry, checked_in_at)
-    timed_route_ids = select(Route.id).where(
-        Route.site_id == entry.site_id, Route.tour_interval_min.is_not(None), ~Route.archived
-    )
-    for route_id in list_rows(timed_route_ids.order_by(Route.id)):
+    for route_id in list_rows(_SELECT_TIMED_ROUTE_IDS, site_id=entry.site_id):
         timer_service.start_tour_timer(route_id, checked_in_at)
 
 
@@ -69,10 +81,7 @@ def record_scan(tour: TourRun, scan: Scan, scanned_at: datetime, *, is_on_time: 
 
 
 def record_welfare_confirmation(guard_id: UUID, confirmed_at: datetime) -> None:
-    open_entry_ids = select(TimeEntry.id).where(
-        TimeEntry.guard_id == guard_id, TimeEntry.check_out_at.is_(None)
-    )
-    for timer in timer_service.lock_timers(AlertTimer.time_entry_id.in_(open_entry_ids)):
+    for timer in list_rows(_LOCK_WELFARE_TIMERS, guard_id=guard_id):
         timer_service.reset_timer(timer, confirmed_at, Resolution.CONFIRMED_ON_TIME)
 
 

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 
 from watchpost.alerts.lifecycle_service import mark_done_late, raise_alert, resolve_alert
 from watchpost.alerts.models import Alert, AlertTimer, AlertType, Resolution
@@ -20,9 +20,13 @@ _BACKLOG_DELAY = timedelta(seconds=10)
 _MAX_ENTRY_AGE = MAX_SHIFT_DURATION + timedelta(hours=2)
 
 
-def lock_timers(condition: ColumnElement[bool]) -> list[AlertTimer]:
+def select_locked_timers(condition: ColumnElement[bool]) -> Select[AlertTimer]:
     statement = select(AlertTimer).where(condition).order_by(AlertTimer.id).with_for_update()
-    return list_rows(statement.execution_options(populate_existing=True))
+    return statement.execution_options(populate_existing=True)
+
+
+def lock_timers(condition: ColumnElement[bool]) -> list[AlertTimer]:
+    return list_rows(select_locked_timers(condition))
 
 
 def start_welfare_timer(entry: TimeEntry, start_at: datetime) -> None:

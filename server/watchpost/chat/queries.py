@@ -1,16 +1,17 @@
 from collections.abc import Collection
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import BindParameter, ColumnElement, Select, bindparam, func, select
 
 from watchpost.accounts.actor import Actor
 from watchpost.accounts.models import STAFF_ROLES, Role, User
 from watchpost.chat.models import Conversation, ConversationState, Message
 from watchpost.core.clock import get_current_time
 from watchpost.core.database import get_session
+from watchpost.core.models import UtcDateTime
 from watchpost.core.rows import find_row, get_row, list_rows
-from watchpost.scheduling.models import Shift, ShiftStatus
+from watchpost.scheduling.models import MAX_SHIFT_DURATION, Shift, ShiftStatus
 from watchpost.sites.models import Site, SiteSupervisor
 from watchpost.sites.queries import select_active_sites
 
@@ -19,9 +20,13 @@ GROUP_MEMBERSHIP_WINDOW = timedelta(days=30)
 _IS_ACTIVE_STAFF = User.active & User.role.in_(STAFF_ROLES)
 
 
+def _bind_time(offset: timedelta) -> BindParameter[datetime]:
+    """Binds the time of each execution plus `offset`."""
+    return bindparam(None, type_=UtcDateTime, callable_=lambda: get_current_time() + offset)
+
+
 def _build_membership_condition() -> ColumnElement[bool]:
     """Whether the statement's `User` is a member of its `Conversation` at this moment."""
-    current_time = get_current_time()
     supervises_site = select(SiteSupervisor.id).where(
         SiteSupervisor.site_id == Conversation.site_id, SiteSupervisor.user_id == User.id
     )
@@ -29,8 +34,10 @@ def _build_membership_condition() -> ColumnElement[bool]:
         Shift.site_id == Conversation.site_id,
         Shift.guard_id == User.id,
         Shift.status.not_in([ShiftStatus.DRAFT, ShiftStatus.CANCELLED]),
-        Shift.end_at > current_time - GROUP_MEMBERSHIP_WINDOW,
-        Shift.start_at < current_time + GROUP_MEMBERSHIP_WINDOW,
+        Shift.end_at > _bind_time(-GROUP_MEMBERSHIP_WINDOW),
+        # Redundant, but it bounds the index scan.
+        Shift.start_at > _bind_time(-GROUP_MEMBERSHIP_WINDOW - MAX_SHIFT_DURATION),
+        Shift.start_at < _bind_time(GROUP_MEMBERSHIP_WINDOW),
     )
     is_in_group = Conversation.site_id.in_(select_active_sites().with_only_columns(Site.id)) & (
         (User.role == Role.ADMIN)
@@ -41,8 +48,20 @@ def _build_membership_condition() -> ColumnElement[bool]:
     return _IS_ACTIVE_STAFF & (is_in_pair | is_in_group)
 
 
+_IS_MEMBER = _build_membership_condition()
+_SELECT_MEMBER_IDS = (
+    select(User.id)
+    .join(Conversation, _IS_MEMBER)
+    .where(Conversation.id == bindparam("conversation_id"))
+)
+_SELECT_BLOCKS = select(ConversationState).where(
+    ConversationState.conversation_id.in_(bindparam("conversation_ids")),
+    ConversationState.is_blocking,
+)
+
+
 def select_visible_conversations(actor: Actor) -> Select[Conversation]:
-    return select(Conversation).join(User, _build_membership_condition()).where(User.id == actor.id)
+    return select(Conversation).join(User, _IS_MEMBER).where(User.id == actor.id)
 
 
 def select_listed_conversations(actor: Actor) -> Select[Conversation]:
@@ -57,18 +76,18 @@ def get_visible_conversation(actor: Actor, conversation_id: UUID) -> Conversatio
 
 
 def get_visible_message(actor: Actor, message_id: UUID) -> Message:
-    conversation_ids = select_visible_conversations(actor).with_only_columns(Conversation.id)
-    visible_messages = select(Message).where(Message.conversation_id.in_(conversation_ids))
-    return get_row(Message, message_id, visible_messages)
+    conversations = select_visible_conversations(actor).where(
+        Conversation.id == Message.conversation_id
+    )
+    return get_row(Message, message_id, select(Message).where(conversations.exists()))
 
 
 def select_members(conversation_id: UUID) -> Select[User]:
-    members = select(User).join(Conversation, _build_membership_condition())
-    return members.where(Conversation.id == conversation_id)
+    return select(User).join(Conversation, _IS_MEMBER).where(Conversation.id == conversation_id)
 
 
 def list_member_ids(conversation_id: UUID) -> list[UUID]:
-    return list_rows(select_members(conversation_id).with_only_columns(User.id))
+    return list_rows(_SELECT_MEMBER_IDS, conversation_id=conversation_id)
 
 
 def select_contacts(actor: Actor) -> Select[User]:
@@ -107,15 +126,18 @@ def count_unread_messages(user_id: UUID, conversation_ids: Collection[UUID]) -> 
     is_own_state = (ConversationState.conversation_id == Conversation.id) & (
         ConversationState.user_id == user_id
     )
-    is_unread = (Message.conversation_id == Conversation.id) & (
-        Message.sequence > func.coalesce(ConversationState.read_sequence, 0)
+    read_sequence = func.coalesce(ConversationState.read_sequence, 0)
+    own_message_count = select(func.count(Message.id)).where(
+        Message.conversation_id == Conversation.id,
+        Message.sender_id == user_id,
+        Message.sequence > read_sequence,
     )
+    # Sequences have no gaps, so the subtraction spares reading a long unread history.
+    unread_count = Conversation.last_sequence - read_sequence - own_message_count.scalar_subquery()
     statement = (
-        select(Conversation.id, func.count(Message.id))
+        select(Conversation.id, unread_count)
         .outerjoin(ConversationState, is_own_state)
-        .join(Message, is_unread)
-        .where(Conversation.id.in_(conversation_ids), Message.sender_id != user_id)
-        .group_by(Conversation.id)
+        .where(Conversation.id.in_(conversation_ids))
     )
     return dict(get_session().execute(statement).all())
 
@@ -133,11 +155,7 @@ def get_others_read_sequences(user_id: UUID, conversation_ids: Collection[UUID])
 
 
 def list_blocks(conversation_ids: Collection[UUID]) -> list[ConversationState]:
-    return list_rows(
-        select(ConversationState).where(
-            ConversationState.conversation_id.in_(conversation_ids), ConversationState.is_blocking
-        )
-    )
+    return list_rows(_SELECT_BLOCKS, conversation_ids=list(conversation_ids))
 
 
 def find_state(conversation_id: UUID, user_id: UUID) -> ConversationState | None:

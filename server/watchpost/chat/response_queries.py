@@ -59,7 +59,7 @@ def serialize_conversations(
             site_id=conversation.site_id,
             peer=ChatContact.model_validate(peer) if peer else None,
             last_message=last_messages.get(conversation.id),
-            unread_count=unread_counts.get(conversation.id, 0),
+            unread_count=unread_counts[conversation.id],
             others_read_sequence=others_read_sequences.get(conversation.id, 0),
             is_blocked=any(block.user_id == actor.id for block in blocks),
             can_send=queries.can_send(peer, blocks),

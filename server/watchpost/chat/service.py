@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from watchpost.accounts.actor import Actor
 from watchpost.accounts.models import Company, User
@@ -10,13 +10,24 @@ from watchpost.chat.encryption import decrypt_message, encrypt_text
 from watchpost.chat.models import Conversation, ConversationState, Message
 from watchpost.chat.response_queries import serialize_messages
 from watchpost.chat.schemas import MessageSend, MessageSendResult
+from watchpost.core.clock import get_current_time
 from watchpost.core.database import get_company_id
-from watchpost.core.errors import RuleError
+from watchpost.core.errors import NotFoundError, RuleError
 from watchpost.core.events import emit_after_commit
-from watchpost.core.rows import add_row, add_rows, find_row, get_row, list_rows, lock_row
+from watchpost.core.rows import (
+    add_row,
+    add_rows,
+    find_row,
+    find_unique_row,
+    get_row,
+    list_rows,
+    lock_row,
+)
 from watchpost.notifications import service as notifications
 from watchpost.notifications.models import Category
 from watchpost.sites.models import Site
+
+_SELECT_MESSAGE = select(Message).where(Message.id == bindparam("id"))
 
 
 def create_missing_groups() -> None:
@@ -39,13 +50,15 @@ def open_direct_conversation(actor: Actor, peer_id: UUID) -> Conversation:
 def send_message(actor: Actor, body: MessageSend) -> MessageSendResult:
     """Stores the message once, however often the app repeats it."""
     conversation = lock_row(Conversation, body.conversation_id)
-    if stored_message := find_row(select(Message).where(Message.id == body.id)):
+    if stored_message := find_unique_row(_SELECT_MESSAGE, id=body.id):
         _check_repetition(actor, stored_message, body)
         # The sender's first copy may have been lost along with the acknowledgement.
         emit_message("message:new", stored_message, [actor.id])
         return MessageSendResult(id=body.id, status="duplicate")
 
-    queries.get_visible_conversation(actor, conversation.id)
+    member_ids = queries.list_member_ids(conversation.id)
+    if actor.id not in member_ids:
+        raise NotFoundError(f"No Conversation with id={conversation.id} is visible to the caller")
     if not queries.can_user_send(conversation, actor.id):
         raise RuleError(
             "conversation_closed",
@@ -54,17 +67,17 @@ def send_message(actor: Actor, body: MessageSend) -> MessageSendResult:
         )
 
     conversation.last_sequence += 1
+    conversation.active_at = get_current_time()
     message = add_row(
         Message(
             id=body.id,
+            created_at=conversation.active_at,
             conversation_id=conversation.id,
             sequence=conversation.last_sequence,
             sender_id=actor.id,
             ciphertext=encrypt_text(body.text),
         )
     )
-    conversation.active_at = message.created_at
-    member_ids = queries.list_member_ids(conversation.id)
     emit_message("message:new", message, member_ids)
     _notify_recipients(conversation, actor.id, set(member_ids) - {actor.id})
     return MessageSendResult(id=body.id, status="applied")

@@ -6,7 +6,7 @@ import threading
 from collections.abc import Callable, Iterator
 from contextlib import AbstractContextManager, ExitStack, contextmanager
 from dataclasses import dataclass, field
-from typing import Any, cast
+from typing import Any
 from uuid import UUID
 
 from flask import Flask, current_app, g
@@ -35,6 +35,8 @@ def init_database(app: Flask, database_url: str) -> None:
     is_sqlite = url.get_backend_name() == "sqlite"
     # Bound parameters hold positions and message text, so they stay out of logged errors.
     engine_options: dict[str, Any] = {"hide_parameters": True}
+    # The default of 500 is below the number of distinct statements, and a miss recompiles.
+    engine_options["query_cache_size"] = 2_000
     if not is_sqlite:
         url = url.set(drivername="postgresql+psycopg")
         engine_options |= {"pool_pre_ping": True, "pool_size": 10}
@@ -110,9 +112,10 @@ def _run_transaction(company_id: UUID | None, *, is_write: bool) -> Iterator[Non
 
 
 def get_transaction() -> Transaction:
-    if "transaction" not in g:
+    transaction: Transaction | None = g.get("transaction")
+    if transaction is None:
         raise RuntimeError("A query needs an open transaction that names its company")
-    return cast(Transaction, g.transaction)
+    return transaction
 
 
 def get_session() -> Session:

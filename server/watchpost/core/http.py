@@ -1,4 +1,4 @@
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from functools import wraps
 from typing import Any
 
@@ -6,6 +6,8 @@ from apiflask import APIBlueprint
 from flask import Response, request
 from flask.json.provider import DefaultJSONProvider
 from pydantic import BaseModel
+
+from watchpost.core.schemas import Page
 
 View = Callable[..., Any]
 
@@ -28,6 +30,11 @@ def create_blueprint(tag: str, *, name: str | None = None) -> APIBlueprint:
 def create_json_response(body: BaseModel, status: int = 200) -> Response:
     """Serializes in pydantic's core, which is faster than `@output` for a long list."""
     return Response(body.model_dump_json(), status, mimetype="application/json")
+
+
+def create_page_response(items: Sequence[BaseModel], next_cursor: str | None) -> Response:
+    """For items whose schema depends on the role. A union would validate each against them all."""
+    return create_json_response(Page[Any](items=list(items), next_cursor=next_cursor))
 
 
 def add_security_headers(response: Response) -> Response:

@@ -5,7 +5,7 @@ from flask import Response
 from watchpost.accounts.auth import get_actor, require_roles, transactional
 from watchpost.accounts.models import ALL_ROLES, PLANNER_ROLES, Role
 from watchpost.core.field_items import create_direct_item
-from watchpost.core.http import create_blueprint, create_json_response
+from watchpost.core.http import create_blueprint, create_page_response
 from watchpost.core.pagination import paginate
 from watchpost.core.rows import lock_row
 from watchpost.incidents import queries, service
@@ -34,7 +34,7 @@ def list_incidents(query: IncidentQuery) -> Response:
     statement = queries.select_matching_incidents(get_actor(), query)
     page = paginate(statement, query, [Incident.occurred_at, Incident.number], descending=True)
     items = queries.serialize_incidents(get_actor(), page.items)
-    return create_json_response(IncidentPage(items=items, next_cursor=page.next_cursor))
+    return create_page_response(items, page.next_cursor)
 
 
 @blueprint.post("/incidents")

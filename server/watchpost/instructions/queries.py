@@ -2,7 +2,7 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from watchpost.accounts.models import User
@@ -23,15 +23,20 @@ from watchpost.sites.models import Site
 _HANDOVER_NOTE_MAX_AGE = timedelta(days=7)
 _UPCOMING_SHIFT_RANGE = timedelta(days=14)
 
+_OTHER_VERSION = aliased(SiteInstruction)
+_LAST_VERSION = (
+    select(func.max(_OTHER_VERSION.version))
+    .where(_OTHER_VERSION.site_id == SiteInstruction.site_id)
+    .scalar_subquery()
+)
+_SELECT_CURRENT_INSTRUCTIONS = select(SiteInstruction).where(
+    SiteInstruction.site_id.in_(bindparam("site_ids")), SiteInstruction.version == _LAST_VERSION
+)
+
 
 def get_current_instructions(site_ids: Collection[UUID]) -> dict[UUID, SiteInstruction]:
-    other = aliased(SiteInstruction)
-    last_version = select(func.max(other.version)).where(other.site_id == SiteInstruction.site_id)
-    statement = select(SiteInstruction).where(
-        SiteInstruction.site_id.in_(site_ids),
-        SiteInstruction.version == last_version.scalar_subquery(),
-    )
-    return {instruction.site_id: instruction for instruction in list_rows(statement)}
+    instructions = list_rows(_SELECT_CURRENT_INSTRUCTIONS, site_ids=list(site_ids))
+    return {instruction.site_id: instruction for instruction in instructions}
 
 
 def list_upcoming_guard_ids(site_id: UUID) -> set[UUID]:

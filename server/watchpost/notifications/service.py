@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask_babel import force_locale
-from sqlalchemy import ColumnElement, delete, update
+from sqlalchemy import ColumnElement, bindparam, delete, update
 
 from watchpost.accounts.models import User
 from watchpost.accounts.queries import get_company, get_user_language, select_users_with_access
@@ -17,6 +17,16 @@ from watchpost.notifications.models import Category, Notification
 
 ALARM_EMAIL_DELAY = timedelta(seconds=15)
 UNCONFIRMED_EMAIL_DELAY = timedelta(minutes=2)
+
+_SELECT_RECIPIENTS = select_users_with_access().where(User.id.in_(bindparam("user_ids")))
+_DELETE_SUBJECT_NOTIFICATIONS = (
+    delete(Notification)
+    .where(
+        Notification.subject_id == bindparam("subject_id"),
+        Notification.user_id.in_(bindparam("user_ids")),
+    )
+    .execution_options(synchronize_session=False)
+)
 
 
 def notify_users(
@@ -39,7 +49,7 @@ def notify_users(
         return
     company, current_time, subject = get_company(), get_current_time(), subject or {}
     notifications = []
-    for user in list_rows(select_users_with_access().where(User.id.in_(unique_ids))):
+    for user in list_rows(_SELECT_RECIPIENTS, user_ids=list(unique_ids)):
         with force_locale(get_user_language(user, company)):
             title, body = build_text()
         notification = Notification(
@@ -71,11 +81,8 @@ def cancel_fallback_emails(subject_id: UUID) -> None:
 
 
 def delete_subject_notifications(user_ids: Collection[UUID], subject_id: UUID) -> None:
-    get_session().execute(
-        delete(Notification).where(
-            Notification.subject_id == subject_id, Notification.user_id.in_(user_ids)
-        )
-    )
+    parameters = {"subject_id": subject_id, "user_ids": list(user_ids)}
+    get_session().execute(_DELETE_SUBJECT_NOTIFICATIONS, parameters)
 
 
 def mark_received(user_id: UUID, notification_id: UUID) -> None:

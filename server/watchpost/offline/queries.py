@@ -3,7 +3,7 @@ from datetime import timedelta
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from watchpost.accounts.queries import get_company
 from watchpost.alerts.queries import get_guard_alert_state
@@ -32,6 +32,19 @@ RECENT_SHIFT_AGE = timedelta(hours=24)
 RELIEF_START_TOLERANCE = timedelta(minutes=30)
 
 _PUBLISHED_STATUSES = (ShiftStatus.PUBLISHED, *STARTED_STATUSES)
+_SELECT_CLOSED_ENTRIES = (
+    select(TimeEntry)
+    .where(TimeEntry.shift_id.in_(bindparam("shift_ids")))
+    .where(TimeEntry.check_out_at.is_not(None))
+    .order_by(TimeEntry.check_in_at)
+)
+_SELECT_ROUTES = (
+    select(Route, RouteRevision.checkpoint_ids)
+    .join(RouteRevision, RouteRevision.id == Route.revision_id)
+    .where(Route.site_id.in_(bindparam("site_ids")), ~Route.archived)
+    .order_by(Route.name)
+)
+_SELECT_CHECKPOINTS = select(Checkpoint).where(Checkpoint.site_id.in_(bindparam("site_ids")))
 
 
 def build_snapshot(guard_id: UUID) -> OfflineSnapshot:
@@ -66,12 +79,13 @@ def build_snapshot(guard_id: UUID) -> OfflineSnapshot:
 
 
 def _list_entries(guard_id: UUID, shifts: Sequence[Shift]) -> list[TimeEntry]:
-    closed_entries = list_rows(
-        select(TimeEntry)
-        .where(TimeEntry.shift_id.in_([shift.id for shift in shifts]))
-        .where(TimeEntry.guard_id == guard_id, TimeEntry.check_out_at.is_not(None))
-        .order_by(TimeEntry.check_in_at)
-    )
+    shift_ids = [shift.id for shift in shifts]
+    # With `guard_id` in the statement, SQLite would read the guard's whole history.
+    closed_entries = [
+        entry
+        for entry in list_rows(_SELECT_CLOSED_ENTRIES, shift_ids=shift_ids)
+        if entry.guard_id == guard_id
+    ]
     open_entry = find_open_entry(guard_id)
     return [*closed_entries, open_entry] if open_entry else closed_entries
 
@@ -89,15 +103,9 @@ def _list_overdue_shifts(entries: Sequence[TimeEntry], shifts: Sequence[Shift]) 
 
 
 def _list_routes(site_ids: Collection[UUID]) -> list[OfflineRoute]:
-    statement = (
-        select(Route, RouteRevision.checkpoint_ids)
-        .join(RouteRevision, RouteRevision.id == Route.revision_id)
-        .where(Route.site_id.in_(site_ids), ~Route.archived)
-        .order_by(Route.name)
-    )
     return [
         OfflineRoute.model_validate(route).model_copy(update={"checkpoint_ids": active_ids})
-        for route, active_ids in get_session().execute(statement)
+        for route, active_ids in get_session().execute(_SELECT_ROUTES, {"site_ids": list(site_ids)})
         if active_ids
     ]
 
@@ -115,7 +123,7 @@ def _list_checkpoints(site_ids: Collection[UUID]) -> list[OfflineCheckpoint]:
             nfc_digest=_compute_digest(checkpoint.nfc_uid) if checkpoint.nfc_uid else None,
             qr_digest=_compute_digest(checkpoint.qr_code),
         )
-        for checkpoint in list_rows(select(Checkpoint).where(Checkpoint.site_id.in_(site_ids)))
+        for checkpoint in list_rows(_SELECT_CHECKPOINTS, site_ids=list(site_ids))
     ]
 
 

@@ -3,8 +3,8 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.dialects import postgresql, sqlite
+from sqlalchemy import bindparam, select
+from sqlalchemy.dialects import postgresql
 
 from watchpost.accounts.models import User
 from watchpost.core.database import get_session
@@ -12,22 +12,22 @@ from watchpost.core.errors import NotFoundError
 from watchpost.core.rows import list_rows
 from watchpost.scheduling.models import GuardScheduleVersion, Shift
 
+_SELECT_USER_IDS = select(User.id).where(User.id.in_(bindparam("ids")))
+_INCREMENT_VERSION = postgresql.insert(GuardScheduleVersion).on_conflict_do_update(
+    index_elements=["guard_id"], set_={"version": GuardScheduleVersion.version + 1}
+)
+
 
 def lock_guards(guard_ids: Iterable[UUID | None]) -> None:
     """Blocks other writers of the guards' shifts and leave until the commit."""
-    requested_ids = {guard_id for guard_id in guard_ids if guard_id}
-    if not requested_ids:
+    session = get_session()
+    requested_ids = [guard_id for guard_id in guard_ids if guard_id]
+    # A write transaction on SQLite already excludes every other writer.
+    if not requested_ids or session.get_bind().dialect.name == "sqlite":
         return
     # One order for all writers prevents deadlocks. An unknown id is left to the validation.
-    known_ids = sorted(list_rows(select(User.id).where(User.id.in_(requested_ids))))
-    if not known_ids:
-        return
-    session = get_session()
-    insert = sqlite.insert if session.get_bind().dialect.name == "sqlite" else postgresql.insert
-    upsert = insert(GuardScheduleVersion).on_conflict_do_update(
-        index_elements=["guard_id"], set_={"version": GuardScheduleVersion.version + 1}
-    )
-    session.execute(upsert, [{"guard_id": guard_id} for guard_id in known_ids])
+    if known_ids := sorted(list_rows(_SELECT_USER_IDS, ids=requested_ids)):
+        session.execute(_INCREMENT_VERSION, [{"guard_id": guard_id} for guard_id in known_ids])
 
 
 def lock_shifts(shifts: Sequence[Shift], new_guard_ids: Iterable[UUID | None] = ()) -> None:

@@ -3,12 +3,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from watchpost.accounts.actor import Actor
 from watchpost.accounts.models import Role
 from watchpost.core.clock import get_current_time
-from watchpost.core.rows import get_row, get_rows_by_id
+from watchpost.core.rows import find_unique_row, get_rows_by_id, require_row
 from watchpost.scheduling.models import (
     MAX_SHIFT_DURATION,
     UNSTARTED_STATUSES,
@@ -25,6 +25,18 @@ from watchpost.scheduling.schemas import (
     ShiftSummary,
 )
 from watchpost.sites.models import Route, Site
+
+_IS_PUBLISHED_TO_GUARD = (Shift.guard_id == bindparam("guard_id")) & (
+    Shift.status != ShiftStatus.DRAFT
+)
+_WAS_PUBLISHED_TO_GUARD = (
+    select(ShiftRevision.id)
+    .where(ShiftRevision.shift_id == Shift.id, ShiftRevision.guard_id == bindparam("guard_id"))
+    .exists()
+)
+_SELECT_FIELD_SHIFT = select(Shift).where(
+    Shift.id == bindparam("shift_id"), _IS_PUBLISHED_TO_GUARD | _WAS_PUBLISHED_TO_GUARD
+)
 
 
 def select_visible_shifts(actor: Actor) -> Select[Shift]:
@@ -76,18 +88,10 @@ def _filter_ending_after(statement: Select[Shift], instant: datetime) -> Select[
     return statement.where(Shift.start_at > instant - MAX_SHIFT_DURATION, Shift.end_at > instant)
 
 
-def select_field_shifts(guard_id: UUID) -> Select[Shift]:
-    """Selects the shifts that are or were once published to the guard."""
-    is_published_to_guard = (Shift.guard_id == guard_id) & (Shift.status != ShiftStatus.DRAFT)
-    revisions = select(ShiftRevision.id).where(
-        ShiftRevision.shift_id == Shift.id, ShiftRevision.guard_id == guard_id
-    )
-    return select(Shift).where(is_published_to_guard | revisions.exists())
-
-
 def get_field_shift(guard_id: UUID, shift_id: UUID) -> Shift:
-    """Returns the shift that a field item of the guard names, or raises `NotFoundError`."""
-    return get_row(Shift, shift_id, select_field_shifts(guard_id))
+    """Returns the shift if it is or was once published to the guard, or raises `NotFoundError`."""
+    shift = find_unique_row(_SELECT_FIELD_SHIFT, guard_id=guard_id, shift_id=shift_id)
+    return require_row(shift, Shift, shift_id)
 
 
 def serialize_shifts(actor: Actor, shifts: Sequence[Shift]) -> Sequence[ShiftSummary]:

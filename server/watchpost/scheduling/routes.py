@@ -4,7 +4,7 @@ from flask import Response
 
 from watchpost.accounts.auth import get_actor, require_roles, transactional
 from watchpost.accounts.models import ALL_ROLES, PLANNER_ROLES, Role
-from watchpost.core.http import create_blueprint, create_json_response
+from watchpost.core.http import create_blueprint, create_page_response
 from watchpost.core.pagination import paginate
 from watchpost.core.rows import get_row
 from watchpost.scheduling import planner_queries, queries, service
@@ -35,8 +35,7 @@ blueprint = create_blueprint("shifts")
 def list_shifts(query: ShiftQuery) -> Response:
     actor = get_actor()
     page = paginate(queries.select_listed_shifts(actor, query), query, [Shift.start_at, Shift.id])
-    items = list(queries.serialize_shifts(actor, page.items))
-    return create_json_response(ShiftPage(items=items, next_cursor=page.next_cursor))
+    return create_page_response(queries.serialize_shifts(actor, page.items), page.next_cursor)
 
 
 @blueprint.post("/shifts")

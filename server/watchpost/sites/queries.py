@@ -32,10 +32,10 @@ def select_visible_sites(actor: Actor) -> Select[Site]:
     if actor.role == Role.CLIENT:
         return statement.where(Site.client_id == actor.client_id)
     if actor.role == Role.GUARD:
-        own_shifts = select(Shift.site_id).where(
-            Shift.guard_id == actor.id, Shift.status != ShiftStatus.DRAFT
+        own_shifts = select(Shift.id).where(
+            Shift.site_id == Site.id, Shift.guard_id == actor.id, Shift.status != ShiftStatus.DRAFT
         )
-        return statement.where(Site.id.in_(own_shifts))
+        return statement.where(own_shifts.exists())
     return statement
 
 

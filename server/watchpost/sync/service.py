@@ -17,7 +17,7 @@ from watchpost.core.error_handlers import STORAGE_ERRORS, convert_exception
 from watchpost.core.errors import ApiError, RuleError
 from watchpost.core.events import emit_after_commit
 from watchpost.core.field_items import FieldItem, ResultCode
-from watchpost.core.rows import add_row
+from watchpost.core.rows import add_row, list_rows
 from watchpost.core.schemas import InputSchema
 from watchpost.core.validation import validate_payload
 from watchpost.sync.item_types import get_item_type
@@ -119,8 +119,7 @@ def _build_receipt(actor: Actor, item: SyncItem, clock_offset: timedelta) -> Syn
 
 
 def _list_receipts(receipt: SyncReceipt) -> list[SyncReceipt]:
-    parameters = {"user_id": receipt.user_id, "item_id": receipt.item_id}
-    return list(get_session().scalars(_SELECT_RECEIPTS, parameters))
+    return list_rows(_SELECT_RECEIPTS, user_id=receipt.user_id, item_id=receipt.item_id)
 
 
 def _find_repeated_result(

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from watchpost.core.rows import list_rows
 from watchpost.scheduling.models import Shift, ShiftRevision, ShiftStatus
@@ -12,6 +12,15 @@ from watchpost.scheduling.models import Shift, ShiftRevision, ShiftStatus
 CHECK_IN_LEAD_TIME = timedelta(minutes=15)
 
 _UNPUBLISHED_STATUSES = (ShiftStatus.DRAFT, ShiftStatus.CANCELLED)
+_SELECT_PUBLISHED_REVISIONS = (
+    select(ShiftRevision)
+    .where(
+        ShiftRevision.shift_id == bindparam("shift_id"),
+        ShiftRevision.guard_id == bindparam("guard_id"),
+        ShiftRevision.status.not_in(_UNPUBLISHED_STATUSES),
+    )
+    .order_by(ShiftRevision.updated_at)
+)
 
 
 @dataclass(frozen=True)
@@ -34,14 +43,9 @@ def find_current_plan(guard_id: UUID, shift: Shift) -> ShiftPlan | None:
 
 def list_shift_plans(guard_id: UUID, shift: Shift) -> list[ShiftPlan]:
     """Returns every plan that was published to the guard, oldest first."""
-    revisions = select(ShiftRevision).where(
-        ShiftRevision.shift_id == shift.id,
-        ShiftRevision.guard_id == guard_id,
-        ShiftRevision.status.not_in(_UNPUBLISHED_STATUSES),
-    )
     plans = [
         ShiftPlan(revision.site_id, revision.start_at, revision.end_at, revision.created_at)
-        for revision in list_rows(revisions.order_by(ShiftRevision.updated_at))
+        for revision in list_rows(_SELECT_PUBLISHED_REVISIONS, shift_id=shift.id, guard_id=guard_id)
     ]
     current_plan = find_current_plan(guard_id, shift)
     return [*plans, current_plan] if current_plan else plans

@@ -3,10 +3,10 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, case, select
+from sqlalchemy import Select, bindparam, case, select
 
 from watchpost.accounts.actor import Actor
-from watchpost.core.rows import find_row, list_rows
+from watchpost.core.rows import find_row, find_unique_row, list_rows
 from watchpost.scheduling.models import Shift, ShiftStatus
 from watchpost.timekeeping.models import Break, TimeEntry
 from watchpost.timekeeping.schemas import BreakOut, TimeEntryOut, TimeEntryQuery
@@ -18,6 +18,12 @@ _EXPECTED_END = case(
         Shift.end_at,
     ),
     else_=TimeEntry.planned_end_at,
+)
+_SELECT_OPEN_ENTRY = select(TimeEntry).where(
+    TimeEntry.guard_id == bindparam("guard_id"), TimeEntry.check_out_at.is_(None)
+)
+_SELECT_BREAKS = (
+    select(Break).where(Break.time_entry_id.in_(bindparam("entry_ids"))).order_by(Break.start_at)
 )
 
 
@@ -36,9 +42,7 @@ def filter_time_entries(statement: Select[TimeEntry], query: TimeEntryQuery) -> 
 
 
 def find_open_entry(guard_id: UUID) -> TimeEntry | None:
-    return find_row(
-        select(TimeEntry).where(TimeEntry.guard_id == guard_id, TimeEntry.check_out_at.is_(None))
-    )
+    return find_unique_row(_SELECT_OPEN_ENTRY, guard_id=guard_id)
 
 
 def find_open_break(time_entry_id: UUID) -> Break | None:
@@ -57,9 +61,8 @@ def select_entries_open_after_end(latest_end: datetime) -> Select[UUID, UUID]:
 
 
 def serialize_time_entries(entries: Sequence[TimeEntry]) -> list[TimeEntryOut]:
-    breaks = select(Break).where(Break.time_entry_id.in_([entry.id for entry in entries]))
     breaks_by_entry_id = defaultdict(list)
-    for row in list_rows(breaks.order_by(Break.start_at)):
+    for row in list_rows(_SELECT_BREAKS, entry_ids=[entry.id for entry in entries]):
         breaks_by_entry_id[row.time_entry_id].append(BreakOut.model_validate(row))
     return [
         TimeEntryOut.model_validate(entry).model_copy(

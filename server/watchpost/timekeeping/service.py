@@ -4,11 +4,11 @@ from datetime import datetime
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from watchpost.core.errors import RuleError
 from watchpost.core.field_items import FieldItem
-from watchpost.core.rows import add_row, find_row, get_row
+from watchpost.core.rows import add_row, find_unique_row, get_row
 from watchpost.sites.models import Site
 from watchpost.timekeeping.flags import (
     add_flags,
@@ -21,6 +21,16 @@ from watchpost.timekeeping.plan_queries import ShiftPlan
 from watchpost.timekeeping.queries import find_open_entry
 from watchpost.timekeeping.schemas import CheckInPayload, CheckOutPayload
 from watchpost.timesheets.period_queries import check_period_unlocked
+
+_SELECT_LATER_ENTRY = (
+    select(TimeEntry)
+    .where(
+        TimeEntry.shift_id == bindparam("shift_id"),
+        TimeEntry.guard_id == bindparam("guard_id"),
+        TimeEntry.check_out_at > bindparam("occurred_at"),
+    )
+    .limit(1)
+)
 
 
 def open_entry(
@@ -108,12 +118,12 @@ def _check_not_recorded(item: FieldItem[CheckInPayload]) -> None:
             _("You are still checked in. Check out first."),
             f"time_entry_id={entry.id} has no check_out_at",
         )
-    later_entries = select(TimeEntry).where(
-        TimeEntry.shift_id == item.payload.shift_id,
-        TimeEntry.guard_id == item.user_id,
-        TimeEntry.check_out_at > item.payload.occurred_at,
-    )
-    if entry := find_row(later_entries):
+    if entry := find_unique_row(
+        _SELECT_LATER_ENTRY,
+        shift_id=item.payload.shift_id,
+        guard_id=item.user_id,
+        occurred_at=item.payload.occurred_at,
+    ):
         raise _create_closed_entry_error(entry)
 
 

@@ -4,14 +4,14 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from flask_babel import gettext as _
-from sqlalchemy import Select, select
+from sqlalchemy import BindParameter, Select, bindparam, select
 
 from watchpost.accounts.models import User
 from watchpost.accounts.queries import get_company
 from watchpost.core.database import get_session
 from watchpost.core.errors import RuleError
 from watchpost.core.local_time import get_day_range
-from watchpost.core.rows import find_row, get_rows_by_id, list_rows
+from watchpost.core.rows import get_rows_by_id, list_rows
 from watchpost.timesheets.hours import DaySegment
 from watchpost.timesheets.models import ApprovedLeaveDay, ApprovedSegment, PayPeriod
 from watchpost.timesheets.pay_calendar import PayCalendar
@@ -21,7 +21,9 @@ from watchpost.timesheets.schemas import PayPeriodOut, TimesheetRange
 _CALENDAR_MARGIN = timedelta(days=9)
 
 
-def select_locked_periods(range_start: datetime, range_end: datetime) -> Select[PayPeriod]:
+def select_locked_periods(
+    range_start: datetime | BindParameter[datetime], range_end: datetime | BindParameter[datetime]
+) -> Select[PayPeriod]:
     """Selects the approved periods that overlap the half-open range and were not reopened."""
     return select(PayPeriod).where(
         PayPeriod.end_at > range_start,
@@ -30,10 +32,13 @@ def select_locked_periods(range_start: datetime, range_end: datetime) -> Select[
     )
 
 
+_SELECT_LOCKED_PERIODS = select_locked_periods(bindparam("range_start"), bindparam("range_end"))
+
+
 def is_period_locked(start_at: datetime, end_at: datetime | None = None) -> bool:
     """Tells whether an approved period contains `start_at`, or any time from it until `end_at`."""
     range_end = max(end_at or start_at, start_at + timedelta(microseconds=1))
-    return find_row(select_locked_periods(start_at, range_end)) is not None
+    return bool(list_rows(_SELECT_LOCKED_PERIODS, range_start=start_at, range_end=range_end))
 
 
 def check_period_unlocked(start_at: datetime, end_at: datetime | None = None) -> None:

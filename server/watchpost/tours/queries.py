@@ -1,11 +1,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from watchpost.accounts.actor import Actor
 from watchpost.accounts.models import User
-from watchpost.core.rows import find_row, get_row, get_rows_by_id, list_rows
+from watchpost.core.rows import find_unique_row, get_row, get_rows_by_id, list_rows
 from watchpost.sites.models import Checkpoint, Route, RouteRevision, Site
 from watchpost.tours.models import CheckpointSkip, Scan, TourRun, TourStatus
 from watchpost.tours.schemas import (
@@ -19,6 +19,19 @@ from watchpost.tours.schemas import (
     TourRunQuery,
     TourStep,
 )
+
+_SELECT_ACTIVE_TOUR = select(TourRun).where(
+    TourRun.guard_id == bindparam("guard_id"), TourRun.status == TourStatus.ACTIVE
+)
+_LOCK_ACTIVE_TOUR = _SELECT_ACTIVE_TOUR.with_for_update(key_share=True)
+_SELECT_LAST_TOUR = (
+    select(TourRun)
+    .where(TourRun.guard_id == bindparam("guard_id"))
+    .order_by(TourRun.started_at.desc())
+    .limit(1)
+)
+_SELECT_SCANS = select(Scan).filter_by(tour_run_id=bindparam("tour_run_id"))
+_SELECT_SKIPS = select(CheckpointSkip).filter_by(tour_run_id=bindparam("tour_run_id"))
 
 
 def select_visible_tour_runs(actor: Actor) -> Select[TourRun]:
@@ -50,15 +63,14 @@ def filter_scans(statement: Select[Scan], query: ScanQuery) -> Select[Scan]:
     return statement.filter_by(**query.get_filters("tour_run_id", "checkpoint_id"))
 
 
-def select_active_tour(guard_id: UUID) -> Select[TourRun]:
-    return select(TourRun).where(TourRun.guard_id == guard_id, TourRun.status == TourStatus.ACTIVE)
+def lock_active_tour(guard_id: UUID) -> TourRun | None:
+    return find_unique_row(_LOCK_ACTIVE_TOUR, guard_id=guard_id)
 
 
 def find_latest_tour(guard_id: UUID) -> TourRun | None:
     """Returns the guard's active tour, or else the one that started last."""
-    return find_row(select_active_tour(guard_id)) or find_row(
-        select(TourRun).where(TourRun.guard_id == guard_id).order_by(TourRun.started_at.desc())
-    )
+    active_tour = find_unique_row(_SELECT_ACTIVE_TOUR, guard_id=guard_id)
+    return active_tour or find_unique_row(_SELECT_LAST_TOUR, guard_id=guard_id)
 
 
 def get_last_scan(tour_run_id: UUID) -> Scan:
@@ -93,11 +105,11 @@ def _list_steps(tour: TourRun, revision: RouteRevision) -> list[TourStep]:
     checkpoints = get_rows_by_id(Checkpoint, revision.checkpoint_ids)
     scans = {
         scan.checkpoint_index: ScanOut.model_validate(scan)
-        for scan in list_rows(select(Scan).filter_by(tour_run_id=tour.id))
+        for scan in list_rows(_SELECT_SCANS, tour_run_id=tour.id)
     }
     skips = {
         skip.checkpoint_index: CheckpointSkipOut.model_validate(skip)
-        for skip in list_rows(select(CheckpointSkip).filter_by(tour_run_id=tour.id))
+        for skip in list_rows(_SELECT_SKIPS, tour_run_id=tour.id)
     }
     states = dict.fromkeys(skips, StepState.SKIPPED) | dict.fromkeys(scans, StepState.DONE)
     return [

@@ -11,16 +11,16 @@ from watchpost.alerts import service as alerts_service
 from watchpost.alerts.models import SkipCause
 from watchpost.core.clock import get_current_time
 from watchpost.core.database import get_session
-from watchpost.core.errors import NotFoundError, RuleError
+from watchpost.core.errors import RuleError
 from watchpost.core.events import emit_after_commit
 from watchpost.core.field_items import FieldItem
-from watchpost.core.rows import add_row, find_row, get_row, lock_row
+from watchpost.core.rows import add_row, get_row, lock_row, require_row
 from watchpost.scheduling.queries import get_field_shift
 from watchpost.sites.models import Route, RouteRevision
 from watchpost.sites.queries import list_site_viewer_ids
 from watchpost.timekeeping.plan_queries import list_shift_plans
 from watchpost.tours.models import TourRun, TourStatus
-from watchpost.tours.queries import select_active_tour
+from watchpost.tours.queries import lock_active_tour
 from watchpost.tours.schemas import TourEndPayload, TourStartPayload
 
 # The rest of a backlog arrives within this time, so the deadline job waits for it.
@@ -50,7 +50,7 @@ def start_tour(item: FieldItem[TourStartPayload]) -> TourRun:
         started_at=started_at,
         checkpoint_count=len(revision.checkpoint_ids),
     )
-    active_tour = _lock_active_tour(item.user_id)
+    active_tour = lock_active_tour(item.user_id)
     if active_tour and server_time < min(active_tour.started_at, active_tour.created_at):
         # The backlog of a guard's earlier phone must not end the tour that they are walking now.
         close_tour(tour, active_tour.started_at)
@@ -74,7 +74,7 @@ def end_tour(item: FieldItem[TourEndPayload]) -> TourRun:
 
 def end_shift_tour(guard_id: UUID, shift_id: UUID, ended_at: datetime) -> None:
     """Ends the guard's active tour, unless it belongs to another shift."""
-    tour = _lock_active_tour(guard_id)
+    tour = lock_active_tour(guard_id)
     if tour and tour.shift_id == shift_id:
         _end_early(tour, ended_at)
 
@@ -82,9 +82,7 @@ def end_shift_tour(guard_id: UUID, shift_id: UUID, ended_at: datetime) -> None:
 def lock_own_tour(guard_id: UUID, tour_run_id: UUID) -> tuple[TourRun, RouteRevision]:
     parameters = {"guard_id": guard_id, "tour_run_id": tour_run_id}
     row = get_session().execute(_LOCK_OWN_TOUR, parameters).first()
-    if row is None:
-        raise NotFoundError(f"No TourRun with id={tour_run_id} is visible to the caller")
-    tour, revision = row
+    tour, revision = require_row(row, TourRun, tour_run_id)
     return tour, revision
 
 
@@ -102,10 +100,6 @@ def close_tour(tour: TourRun, ended_at: datetime) -> None:
 
 def emit_tour_changed(tour: TourRun) -> None:
     emit_after_commit("tour:changed", {}, [tour.guard_id, *list_site_viewer_ids(tour.site_id)])
-
-
-def _lock_active_tour(guard_id: UUID) -> TourRun | None:
-    return find_row(select_active_tour(guard_id).with_for_update(key_share=True))
 
 
 def _end_early(tour: TourRun, ended_at: datetime) -> None:
