@@ -7,7 +7,7 @@ def open_direct(user, peer):
 
 def get_group(user, site):
     """Returns the site's group as `user` sees it, or None if they are not a member."""
-    conversations = user.list_rows("/conversations")
+    conversations = user.list_rows("/conversations", limit=500)
     return next((item for item in conversations if item["site_id"] == site["id"]), None)
 
 
