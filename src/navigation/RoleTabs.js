@@ -32,8 +32,7 @@ function TabsOrSetup(screenProps) {
     return <CompanySetup {...screenProps} />;
   }
 
-  const tabs = TABS_BY_ROLE[role].filter((tab) => SCREENS[tab.name]);
-  if (tabs.length === 0) return null;
+  const tabs = TABS_BY_ROLE[role];
   return (
     <FloatingInsetContext value={role === 'guard' ? size.floatingButtonInset : 0}>
       <Tab.Navigator
