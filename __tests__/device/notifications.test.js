@@ -1,10 +1,13 @@
 import './mocks';
 
+import { Platform } from 'react-native';
+
 import { createNotifications } from '../../src/device/notifications';
 
 import * as ExpoNotifications from './mocks/notifications';
 
-const notifications = createNotifications();
+const WITH_FIREBASE = { hasFirebase: { android: true } };
+const notifications = createNotifications(WITH_FIREBASE);
 const getLastRequest = () => ExpoNotifications.scheduleNotificationAsync.mock.lastCall[0];
 
 it('creates the channels before it asks for permission', async () => {
@@ -16,10 +19,17 @@ it('creates the channels before it asks for permission', async () => {
   );
 });
 
-it('has no device token on Android without Firebase', async () => {
-  ExpoNotifications.getDevicePushTokenAsync.mockRejectedValueOnce(new Error('No FirebaseApp'));
+it('needs Firebase for a device token only on Android', async () => {
+  const { getDeviceToken } = createNotifications({ hasFirebase: { android: false } });
 
-  expect(await notifications.getDeviceToken()).toBeNull();
+  expect(await getDeviceToken()).toBe(Platform.select({ ios: 'apns-token', android: null }));
+});
+
+it('rejects a token request while the push service is unreachable', async () => {
+  const error = new Error('SERVICE_NOT_AVAILABLE');
+  ExpoNotifications.getDevicePushTokenAsync.mockRejectedValueOnce(error);
+
+  await expect(notifications.getDeviceToken()).rejects.toBe(error);
 });
 
 it('shows an alarm at once, on its own channel and with the alarm sound', async () => {
@@ -72,7 +82,7 @@ it.each([
   { name: 'a server notification once', data: { id: 'id' }, expectedResults: [true, false] },
   { name: 'a reminder each time', data: { shift_id: 'id' }, expectedResults: [true, true] },
 ])('shows $name while the app is open', async ({ data, expectedResults }) => {
-  createNotifications();
+  createNotifications(WITH_FIREBASE);
   const { handleNotification } = ExpoNotifications.setNotificationHandler.mock.lastCall[0];
   const notification = { request: { content: { data } } };
 

@@ -44,7 +44,7 @@ export function createDeviceServices() {
     maps: createMaps({ hasGoogleMapsKey: extra.hasGoogleMapsKey }),
     network,
     nfc: createNfc(),
-    notifications: createNotifications(),
+    notifications: createNotifications({ hasFirebase: extra.hasFirebase }),
     photos,
     printing,
     secureStore,

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { getPermissionStatus } from './permissions';
 
@@ -24,13 +25,11 @@ async function requestPermission(channelNames) {
   return getPermissionStatus(await Notifications.requestPermissionsAsync());
 }
 
-async function getDeviceToken() {
-  try {
-    return (await Notifications.getDevicePushTokenAsync()).data;
-  } catch {
-    // Android has no token without Firebase. Notifications over the socket need none.
-    return null;
-  }
+/** Rejects while the push service is unreachable, so that the caller can retry. */
+async function getDeviceToken(hasFirebase) {
+  // Android has no token without Firebase. Notifications over the socket need none.
+  if (Platform.OS === 'android' && !hasFirebase.android) return null;
+  return (await Notifications.getDevicePushTokenAsync()).data;
 }
 
 async function submit({ id, title, body, data, channel = 'default' }, trigger) {
@@ -92,14 +91,15 @@ function createForegroundHandler() {
   };
 }
 
-export function createNotifications() {
+/** @param {{ hasFirebase: { ios: boolean, android: boolean } }} options */
+export function createNotifications({ hasFirebase }) {
   // Without a handler, nothing is shown while the app is in the foreground.
   Notifications.setNotificationHandler({ handleNotification: createForegroundHandler() });
 
   return {
     getPermission: async () => getPermissionStatus(await Notifications.getPermissionsAsync()),
     requestPermission,
-    getDeviceToken,
+    getDeviceToken: () => getDeviceToken(hasFirebase),
     show: (notification) => submit(notification),
     schedule: (notification, time) =>
       submit(notification, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: time }),
