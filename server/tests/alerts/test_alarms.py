@@ -48,6 +48,17 @@ def test_alarm_without_a_shift_takes_the_site_of_the_open_entry(company, guard):
     assert get_only_alert(company)["site_id"] == company.site["id"]
 
 
+def test_alarm_on_a_moved_shift_takes_the_site_of_the_check_in(company, admin, guard, clock):
+    shift, site_id = company.shift, company.create_site()["id"]
+    clock.advance(minutes=1)
+    admin.update_row(f"/shifts/{shift['id']}", site_id=site_id)
+    check_in(guard, shift, occurred_at=START_TIME)
+
+    guard.apply_item("alarm", shift_id=shift["id"])
+
+    assert get_only_alert(company)["site_id"] == company.site["id"]
+
+
 def test_alarm_goes_to_on_duty_supervisors_and_all_admins(company, admin, supervisor, push_log):
     second_admin = company.create_user("admin")
     company.create_user("supervisor", on_duty=False)

@@ -46,9 +46,10 @@ def fill_alarm_position(alarm: Alert, lat: float, lng: float, accuracy_m: float 
 def _find_shift_and_site_ids(
     guard_id: UUID, shift_id: UUID | None
 ) -> tuple[UUID | None, UUID | None]:
-    if shift_id:
+    entry = find_row(select_open_entries(guard_id))
+    # The shift may have moved to another site, while the guard is where they checked in.
+    if shift_id and not (entry and entry.shift_id == shift_id):
         with suppress(NotFoundError):
             shift = get_field_shift(guard_id, shift_id)
             return shift.id, shift.site_id
-    entry = find_row(select_open_entries(guard_id))
     return (entry.shift_id, entry.site_id) if entry else (None, None)

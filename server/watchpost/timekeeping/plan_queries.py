@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, select
 
 from watchpost.core.rows import list_rows
 from watchpost.scheduling.models import Shift, ShiftRevision, ShiftStatus
+from watchpost.timekeeping.models import TimeEntry
 
 CHECK_IN_LEAD_TIME = timedelta(minutes=15)
 
@@ -49,3 +50,14 @@ def list_shift_plans(guard_id: UUID, shift: Shift) -> list[ShiftPlan]:
     ]
     current_plan = find_current_plan(guard_id, shift)
     return [*plans, current_plan] if current_plan else plans
+
+
+def is_entry_on_current_plan(entry: TimeEntry, shift: Shift) -> bool:
+    """False if the shift has gone to another guard, site or day, and so is still to be worked."""
+    plan = find_current_plan(entry.guard_id, shift)
+    return (
+        plan is not None
+        and plan.site_id == entry.site_id
+        and plan.start_at < entry.planned_end_at
+        and plan.end_at > entry.planned_start_at
+    )

@@ -8,7 +8,12 @@ from watchpost.scheduling.queries import get_field_shift
 from watchpost.timekeeping import service as timekeeping_service
 from watchpost.timekeeping.events import emit_time_entry_changed
 from watchpost.timekeeping.models import TimeEntry
-from watchpost.timekeeping.plan_queries import ShiftPlan, find_current_plan, list_shift_plans
+from watchpost.timekeeping.plan_queries import (
+    ShiftPlan,
+    find_current_plan,
+    is_entry_on_current_plan,
+    list_shift_plans,
+)
 from watchpost.timekeeping.schemas import CheckInPayload
 
 
@@ -17,7 +22,7 @@ def check_in(item: FieldItem[CheckInPayload]) -> TimeEntry:
     shift = lock_row(Shift, get_field_shift(item.user_id, item.payload.shift_id).id)
     plan, current_plan = _choose_plan(item, shift), find_current_plan(item.user_id, shift)
     entry = timekeeping_service.open_entry(item, plan, has_shift_changed=plan != current_plan)
-    if current_plan:
+    if is_entry_on_current_plan(entry, shift):
         scheduling_service.mark_shift_started(shift)
     alerts_service.record_check_in(entry, item.convert_to_server_time(entry.check_in_at))
     emit_time_entry_changed(entry)

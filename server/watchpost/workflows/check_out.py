@@ -10,7 +10,7 @@ from watchpost.timekeeping import break_service
 from watchpost.timekeeping import service as timekeeping_service
 from watchpost.timekeeping.events import emit_time_entry_changed
 from watchpost.timekeeping.models import TimeEntry
-from watchpost.timekeeping.plan_queries import find_current_plan
+from watchpost.timekeeping.plan_queries import is_entry_on_current_plan
 from watchpost.timekeeping.schemas import CheckOutPayload
 from watchpost.tours import service as tours_service
 
@@ -20,9 +20,10 @@ def check_out(item: FieldItem[CheckOutPayload]) -> TimeEntry:
     entry = timekeeping_service.lock_open_entry(
         item.user_id, item.payload.time_entry_id, occurred_at
     )
+    shift = get_row(Shift, entry.shift_id)
     # The end of a started shift can change.
-    plan = find_current_plan(entry.guard_id, get_row(Shift, entry.shift_id))
-    timekeeping_service.close_entry(entry, item, plan.end_at if plan else entry.planned_end_at)
+    end_at = shift.end_at if is_entry_on_current_plan(entry, shift) else entry.planned_end_at
+    timekeeping_service.close_entry(entry, item, end_at)
     finish_duty(entry, item.convert_to_server_time(occurred_at))
     return entry
 
@@ -37,7 +38,7 @@ def finish_duty(entry: TimeEntry, server_time: datetime | None = None) -> None:
     break_service.end_open_break(entry, entry.check_out_at)
     tours_service.end_shift_tour(entry.guard_id, entry.shift_id, entry.check_out_at)
     shift = lock_row(Shift, entry.shift_id)
-    if shift.guard_id == entry.guard_id:
+    if is_entry_on_current_plan(entry, shift):
         scheduling_service.mark_shift_completed(shift)
     alerts_service.record_check_out(entry, server_time or entry.check_out_at)
     operations_service.delete_position(entry.guard_id)
