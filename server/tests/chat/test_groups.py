@@ -94,3 +94,9 @@ def test_join_leaves_out_foreign_group(supervisor, group):
     result = socket.emit("join", {"conversation_ids": [group["id"]]}, callback=True)
 
     assert result == {"conversation_ids": []}
+
+
+def test_join_takes_a_list_of_ids(admin, group):
+    result = admin.connect_socket().emit("join", [group["id"]], callback=True)
+
+    assert result == {"conversation_ids": [group["id"]]}

@@ -118,3 +118,10 @@ def test_event_skips_other_guards_and_clients(company):
     create_incident(company)
 
     assert [len(list_events(socket, "incident:changed")) for socket in sockets] == [1, 1, 0, 0]
+
+
+def test_direct_incident_occurs_now_by_default(company, guard):
+    body = build_incident(company)
+    del body["occurred_at"]
+
+    assert guard.create_row("/incidents", **body)["occurred_at"] == "2027-01-11T07:00:00Z"

@@ -179,3 +179,11 @@ def test_concurrent_overlapping_assignments_store_one_guard(company, admin, guar
 
     assert sorted(response.status_code for response in responses) == [200] + [422] * 19
     assert len(admin.list_rows("/shifts", guard_id=guard.id)) == 1
+
+
+def test_editing_end_keeps_start_in_repeated_hour(company, admin):
+    shift = company.create_shift(start_at=datetime.fromisoformat("2027-10-31T02:30+02:00"))
+
+    edited = admin.update_row(f"/shifts/{shift['id']}", end_at="2027-10-31T11:00+01:00")
+
+    assert edited["start_at"] == "2027-10-31T00:30:00Z"

@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from watchpost.accounts.models import Role
 from watchpost.chat.models import MessageReportStatus, ReportReason
@@ -60,6 +60,11 @@ class ConversationCreate(InputSchema):
 
 class ConversationJoin(InputSchema):
     conversation_ids: list[UUID] = Field(max_length=500)
+
+    @model_validator(mode="before")
+    @classmethod
+    def wrap_id_list(cls, payload: Any) -> Any:
+        return {"conversation_ids": payload} if isinstance(payload, list) else payload
 
 
 class ConversationReference(InputSchema):

@@ -12,6 +12,7 @@ from watchpost.incidents import queries, service
 from watchpost.incidents.models import Incident
 from watchpost.incidents.schemas import (
     AnyIncident,
+    DirectIncidentCreate,
     GuardIncident,
     IncidentCreate,
     IncidentOut,
@@ -39,7 +40,7 @@ def list_incidents(query: IncidentQuery) -> Response:
 
 @blueprint.post("/incidents")
 @require_roles(Role.GUARD)
-@blueprint.input(IncidentCreate, arg_name="body")
+@blueprint.input(DirectIncidentCreate, arg_name="body")
 @blueprint.output(GuardIncident, 201)
 @transactional
 def create_incident(body: IncidentCreate) -> AnyIncident:

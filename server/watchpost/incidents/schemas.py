@@ -4,6 +4,7 @@ from uuid import UUID
 from apiflask.fields import UploadFile
 from pydantic import MISSING, Field, RootModel
 
+from watchpost.core.clock import get_current_time
 from watchpost.core.field_items import PositionPayload
 from watchpost.core.schemas import (
     InputSchema,
@@ -13,6 +14,7 @@ from watchpost.core.schemas import (
     Page,
     PageQuery,
     RequiredNote,
+    Timestamp,
 )
 from watchpost.incidents.models import IncidentCategory, IncidentStatus
 
@@ -23,6 +25,10 @@ class IncidentCreate(PositionPayload):
     category: IncidentCategory
     severity: int = Field(ge=1, le=3)
     description: RequiredNote
+
+
+class DirectIncidentCreate(IncidentCreate):
+    occurred_at: Timestamp = Field(default_factory=get_current_time)
 
 
 class IncidentUpdate(InputSchema):
