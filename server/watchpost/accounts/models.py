@@ -48,7 +48,7 @@ class User(CompanyRow, Base):
     __tablename__ = "users"
     __table_args__ = (
         UniqueConstraint("company_id", "employee_number"),
-        Index(None, "company_id", "role"),
+        Index(None, "role", "company_id"),
     )
 
     email: Mapped[str | None] = mapped_column(unique=True)
