@@ -197,7 +197,7 @@ def upgrade() -> None:
     with op.batch_alter_table("users", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_users_client_id"), ["client_id"], unique=False)
         batch_op.create_index(
-            batch_op.f("ix_users_company_id_role"), ["company_id", "role"], unique=False
+            batch_op.f("ix_users_role_company_id"), ["role", "company_id"], unique=False
         )
 
     op.create_table(
