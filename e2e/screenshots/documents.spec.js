@@ -37,6 +37,21 @@ test("the planner's documents", async ({ openPhone }) => {
   await captureScreen(page, 'documents/upload-failed', { isMainScreen: true });
 });
 
+test('an upload in progress', async ({ openPhone }) => {
+  const { page, simulator } = await openPhone('admin');
+  await openDocuments(page);
+  await simulator.setNextDocument(PDF_FILE);
+  await getButton(page, 'Upload document').click();
+  await getButton(page, /^Client:/).click();
+  await page.getByRole('radio', { name: 'Harbour Logistics' }).click();
+  await page.route('**/documents', () => {});
+
+  await getButton(page, /^Upload$/).click();
+
+  await expect(page.getByRole('progressbar', { name: 'Fire plan' })).toBeVisible();
+  await captureScreen(page, 'documents/upload-progress');
+});
+
 test('a company without documents', async ({ openPhone, company }) => {
   const { page } = await openPhone(company.admin);
   await openDocuments(page);

@@ -7,46 +7,46 @@ test('the schedule of the sample company', async ({ openPhone }) => {
   const { page } = await openPhone('admin');
   await openSchedule(page);
   await expect(getButton(page, /^Jonas W\., /)).toBeAttached();
-  await captureScreen(page, 'schedule-week', { isMainScreen: true });
+  await captureScreen(page, 'schedule/week', { isMainScreen: true });
 
   await getButton(page, 'More actions').click();
-  await captureScreen(page, 'schedule-menu');
+  await captureScreen(page, 'schedule/menu');
   await getButton(page, /Unconfirmed changes/).click();
-  await captureScreen(page, 'schedule-unconfirmed');
+  await captureScreen(page, 'schedule/unconfirmed');
   await getButton(page, 'Close').dispatchEvent('click');
 
   await page.getByRole('radio', { name: 'Day', exact: true }).click();
-  await captureScreen(page, 'schedule-day', { isMainScreen: true });
+  await captureScreen(page, 'schedule/day', { isMainScreen: true });
   await getButton(page, 'Filters').click();
-  await captureScreen(page, 'schedule-filters');
+  await captureScreen(page, 'schedule/filters');
 
   await getButton(page, /On duty/).click();
   await expect(getButton(page, 'Hand over')).toBeAttached();
-  await captureScreen(page, 'shift-form-started');
+  await captureScreen(page, 'schedule/form-started');
 });
 
 test('an empty schedule', async ({ company, openPhone }) => {
   const { page } = await openPhone(company.admin);
   await openSchedule(page);
   await expect(page.getByText('Add a site first')).toBeVisible();
-  await captureScreen(page, 'schedule-no-sites');
+  await captureScreen(page, 'schedule/no-sites');
 
   await company.addSite();
   await company.addSite({ name: 'Linden Clinic' });
   await expect(page.getByText('No shifts this week — drag to add')).toBeVisible();
-  await captureScreen(page, 'schedule-empty', { isMainScreen: true });
+  await captureScreen(page, 'schedule/empty', { isMainScreen: true });
 
   await getButton(page, 'New shift').click();
   await expect(getButton(page, /^Site:/)).toBeVisible();
-  await captureScreen(page, 'shift-form-new', { isMainScreen: true });
+  await captureScreen(page, 'schedule/form-new', { isMainScreen: true });
   await page.getByRole('switch', { name: 'Repeat' }).click();
   await page.getByRole('checkbox', { name: 'Wednesday' }).click();
   await getButton(page, /^Until:/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'shift-form-repeat');
+  await captureScreen(page, 'schedule/form-repeat');
 });
 
 test.describe('a week with conflicts', () => {
-  test.beforeEach(async ({ company, setTime }) => {
+  test.beforeEach(async ({ server, company, setTime }) => {
     await setTime('2027-02-08T05:00+01:00');
     const { site: mall } = await company.addSite({ name: 'Northgate Mall' });
     const { site: clinic } = await company.addSite({ name: 'Linden Clinic' });
@@ -60,6 +60,13 @@ test.describe('a week with conflicts', () => {
         end_at: `2027-02-${end}+01:00`,
         status: 'published',
       });
+    const leo = await server.signIn(await company.addUser('guard', 'Leo Martin'));
+    const leave = await leo.post('/leave-requests', {
+      type: 'vacation',
+      from_date: '2027-02-08',
+      to_date: '2027-02-11',
+    });
+    await company.api.patch(`/leave-requests/${leave.id}`, { status: 'approved' });
     await addShift(mall, mia, '08T08:00', '08T16:00');
     await addShift(clinic, null, '08T12:00', '08T20:00');
     await addShift(mall, priya, '08T14:00', '08T22:00');
@@ -73,17 +80,18 @@ test.describe('a week with conflicts', () => {
     await openSchedule(page);
     const weekCenter = await getCenter(getButton(page, /^Mia T\., /));
     await startDrag(page, weekCenter, { ...weekCenter, x: weekCenter.x + 170 });
-    await captureScreen(page, 'schedule-week-drag');
+    await captureScreen(page, 'schedule/week-drag');
     await page.mouse.up();
-    await captureScreen(page, 'schedule-week-dropped');
+    await captureScreen(page, 'schedule/week-dropped');
     await getButton(page, 'Undo').click();
 
     await page.getByRole('radio', { name: 'Day', exact: true }).click();
+    await captureScreen(page, 'schedule/day-leave');
     const from = await getCenter(getButton(page, /12:00 – 20:00, Open/));
     const { y } = await getCenter(getButton(page, /08:00 – 16:00/));
     await startDrag(page, from, { x: from.x, y });
     await expect(page.getByText("Overlaps Mia's shift, 08:00 – 16:00")).toBeVisible();
-    await captureScreen(page, 'schedule-day-conflict');
+    await captureScreen(page, 'schedule/day-conflict');
   });
 
   test('a copy and a warning', async ({ company, openPhone }) => {
@@ -92,14 +100,14 @@ test.describe('a week with conflicts', () => {
     await getButton(page, 'More actions').click();
     await getButton(page, /Copy to next week/).click();
     await expect(page.getByText('1 shift needs attention')).toBeVisible();
-    await captureScreen(page, 'schedule-bulk-result');
+    await captureScreen(page, 'schedule/bulk-result');
     await getButton(page, 'Done').click();
 
     await getButton(page, 'Previous week').click();
     await getButton(page, /Not confirmed/).click();
     await expect(page.getByText(/would rest only 8 h/)).toBeVisible();
-    await captureScreen(page, 'shift-form-warning', { isMainScreen: true });
+    await captureScreen(page, 'schedule/form-warning', { isMainScreen: true });
     await page.getByText('Changed: start').scrollIntoViewIfNeeded();
-    await captureScreen(page, 'shift-form-history');
+    await captureScreen(page, 'schedule/form-history');
   });
 });

@@ -10,10 +10,15 @@ const SMALL_PHONE_SIZE = { width: 360, height: 640 };
 const TABLET_SIZE = { width: 1024, height: 768 };
 // These rules are about a browser's keyboard focus and document, which a phone app does not have.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus', 'document-title'];
+// The browser moves its keyboard focus into a dialog and outlines it, which a phone does not.
+const NO_FOCUS_RING_CSS = ':focus-visible { outline: none; }';
 
 async function saveScreenshot(page, fileName) {
   await page.waitForTimeout(RENDER_DELAY_MS);
-  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${fileName}.png`) });
+  await page.screenshot({
+    path: path.join(SCREENSHOT_DIRECTORY, `${fileName}.png`),
+    style: NO_FOCUS_RING_CSS,
+  });
 }
 
 async function listSeriousViolations(page) {
