@@ -11,8 +11,8 @@ export async function syncItem(guard, type, payload = {}) {
 }
 
 /** Resolves to a guard who is checked in, with their shift and its route. */
-export async function addGuardOnDuty(company, siteFields) {
-  const guard = await company.addUser('guard', { phone: '+49 40 123456' });
+export async function addGuardOnDuty(company, siteFields, guardFields) {
+  const guard = await company.addUser('guard', { phone: '+49 40 123456', ...guardFields });
   const site = await company.addSite(siteFields);
   const route = await company.addRoute(site);
   const shift = await company.addShift({

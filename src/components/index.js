@@ -5,7 +5,9 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { CardHeading } from './CardHeading';
 export { DateTile } from './DateTile';
+export { DecisionButtons } from './DecisionButtons';
 export { FilterChip, FilterChipRow } from './FilterChip';
+export { FilterMenu } from './FilterMenu';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
@@ -23,6 +25,7 @@ export { Text } from './Text';
 export { Touchable } from './Touchable';
 
 export { SegmentedField, SelectField, SwitchField } from './forms/choiceFields';
+export { DateRangeFields } from './forms/DateRangeFields';
 export { DateField, TimeField } from './forms/dateTimeFields';
 export { Field } from './forms/Field';
 export { Form, FormSheet, SubmitButton } from './forms/Form';
@@ -50,6 +53,7 @@ export { FloatingInsetContext, ScreenBannerContext } from './screen/screenContex
 export { EmptyState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
 export { ErrorState } from './states/ErrorState';
+export { NoResults } from './states/NoResults';
 export { PermissionActions, PermissionDenied } from './states/PermissionDenied';
 export { QueryState } from './states/QueryState';
 export { Skeleton } from './states/Skeleton';

@@ -24,3 +24,9 @@ export function matchesSearch(searchText, ...texts) {
     .split(/\s+/)
     .every((word) => searchedText.includes(word));
 }
+
+/** `Jonas W.` for `Jonas Weber`. */
+export function shortenName(fullName) {
+  const words = fullName.trim().split(/\s+/);
+  return words.length > 1 ? `${words[0]} ${Array.from(words[words.length - 1])[0]}.` : words[0];
+}

@@ -27,6 +27,14 @@ it('acknowledges an alert with one tap', async () => {
   await waitFor(() => expect(screen.queryByText('Main gate skipped')).not.toBeOnTheScreen());
 });
 
+it('opens the list of alerts from their count', async () => {
+  await renderApp({ account: company.admin });
+
+  fireEvent.press(await screen.findByText('Open alerts'));
+
+  expect(await screen.findByRole('radio', { name: 'Alarms' })).toBeChecked();
+});
+
 it('calls a guard from their card', async () => {
   const { simulator } = await renderApp({ account: company.admin });
   fireEvent.press(await screen.findByLabelText('Jonas Weber'));

@@ -43,6 +43,14 @@ describe('the Schedule tab', () => {
     expect(await screen.findByText('No shifts this week — drag to add')).toBeOnTheScreen();
   });
 
+  it('preselects the only site for a new shift', async () => {
+    await openRoute('Schedule');
+
+    await pressControl('Add a shift');
+
+    expect(await screen.findByLabelText(`Site: ${site.name}`)).toBeOnTheScreen();
+  });
+
   it('publishes the drafts of the week', async () => {
     await addShift({ status: 'draft', ...getShiftTimes(0, '08:00', '16:00') });
     await openRoute('Schedule');

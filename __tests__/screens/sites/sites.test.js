@@ -101,3 +101,13 @@ it('reorders a route without dragging', async () => {
   const savedRoute = await company.admin.api.get(`/routes/${patrolRoute.id}`);
   expect(savedRoute.checkpoint_ids).toEqual([secondId, firstId, thirdId]);
 });
+
+it('offers the next checkpoint after one was added', async () => {
+  await openScreen('CheckpointForm', { siteId: site.id });
+  fireEvent.changeText(await screen.findByLabelText('Checkpoint name'), 'Roof');
+  await pressButton('Save checkpoint');
+
+  await pressButton('Add another checkpoint');
+
+  expect(await screen.findByLabelText('Checkpoint name')).toHaveDisplayValue('');
+});

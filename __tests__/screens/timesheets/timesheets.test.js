@@ -102,3 +102,14 @@ it('shares the export of the selected week', async () => {
   await waitUntil(() => simulator.getState().sharedFiles.length > 0);
   expect(simulator.getState().sharedFiles[0].name).toBe('timesheets_2025-01-06_2025-01-12.xlsx');
 });
+
+it('leads to the review queue when a period has an unresolved entry', async () => {
+  await renderApp({ account: company.admin, route: 'PayPeriods' });
+  await pressControl('Approve a period');
+  await pickTime('First day', '2025-01-06');
+  await pressControl('Approve and lock');
+
+  await pressControl('Open the review queue');
+
+  expect(await screen.findByLabelText('Accept entry of Jonas Weber')).toBeOnTheScreen();
+});

@@ -1,7 +1,8 @@
 const DEFAULT_CENTER = { lat: 53.5438, lng: 9.9912 };
 /** The world's width in pixels at zoom level 17. */
 const MAX_SCALE = 256 * 2 ** 17;
-const FIT_PADDING = 30;
+/** Leaves room for a pin with a label. */
+const FIT_PADDING = 44;
 
 /** Web Mercator, with the whole world in the unit square. */
 function projectToWorld({ lat, lng }) {

@@ -9,6 +9,7 @@ import { ListItem } from '../lists/ListItem';
 import { VirtualList } from '../lists/VirtualList';
 import { SearchField } from '../SearchField';
 import { EmptyState } from '../states/EmptyState';
+import { NoResults } from '../states/NoResults';
 
 import { Sheet } from './Sheet';
 
@@ -20,7 +21,6 @@ const MAX_OPTIONS_WITHOUT_SEARCH = 7;
  */
 
 function SearchableOptions({ options, renderOption }) {
-  const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   return (
     <>
@@ -31,13 +31,7 @@ function SearchableOptions({ options, renderOption }) {
         )}
         getKey={(option) => option.value}
         renderItem={renderOption}
-        empty={
-          <EmptyState
-            icon="search-outline"
-            title={t('common.noResults')}
-            message={t('common.noResultsHint')}
-          />
-        }
+        empty={<NoResults />}
       />
     </>
   );

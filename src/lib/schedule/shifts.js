@@ -50,12 +50,6 @@ export function summarizeWeek(shifts, week, currentTime) {
   };
 }
 
-/** `Jonas W.` for `Jonas Weber`. */
-export function shortenName(fullName) {
-  const words = fullName.trim().split(/\s+/);
-  return words.length > 1 ? `${words[0]} ${Array.from(words[words.length - 1])[0]}.` : words[0];
-}
-
 /** `14 – 22` for full hours, else `14:30–22:00`. */
 export function shortenTimeRange(startTime, endTime) {
   const areFullHours = startTime.endsWith(':00') && endTime.endsWith(':00');

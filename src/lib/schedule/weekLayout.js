@@ -1,3 +1,4 @@
+import { shortenName } from '../text';
 import {
   addDaysInZone,
   DAYS_PER_WEEK,
@@ -8,10 +9,11 @@ import {
 
 import { DEFAULT_TIMES, toInstants, toLocalTimes } from './formValues';
 import { BLOCK_GAP, clamp, groupBy, stackRows } from './geometry';
-import { shortenName, startsInRange } from './shifts';
+import { startsInRange } from './shifts';
 
 const PADDING = 8;
-const MIN_COLUMN_WIDTH = 78;
+/** Fits `08:45–16:45`. */
+const MIN_COLUMN_WIDTH = 84;
 const MIN_VISIBLE_DAY_COUNT = 3;
 const BLOCK_HEIGHT = 44;
 const TITLE_HEIGHT = 36;

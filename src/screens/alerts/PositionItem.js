@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListItem } from '../../components';
+import { joinDetails } from '../../lib/text';
 
 import { AgeText } from './AgeText';
 
@@ -21,16 +22,19 @@ export function PositionItem({ position }) {
   }
 
   const { lat, lng, accuracy_m: accuracy, recorded_at: recordedAt } = position;
+  const coordinates = [lat, lng].map((value) => value.toFixed(COORDINATE_DIGIT_COUNT)).join(', ');
   return (
     <ListItem
       icon="location-outline"
-      title={`${lat.toFixed(COORDINATE_DIGIT_COUNT)}, ${lng.toFixed(COORDINATE_DIGIT_COUNT)}`}
-      subtitle={
+      title={
         <>
           {t('alerts.detail.position')} · <AgeText instant={recordedAt} />
-          {accuracy !== null && ` · ${t('alerts.accuracy', { meters: Math.round(accuracy) })}`}
         </>
       }
+      subtitle={joinDetails(
+        coordinates,
+        accuracy !== null && t('alerts.accuracy', { meters: Math.round(accuracy) }),
+      )}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   IconButton,
+  NoResults,
   QueryState,
   Screen,
   SearchField,
@@ -25,11 +26,7 @@ export function ChatScreen({ navigation }) {
   const hasSearch = query.items.length > MAX_COUNT_WITHOUT_SEARCH || searchText !== '';
 
   const emptyState = searchText ? (
-    <EmptyState
-      icon="search-outline"
-      title={t('common.noResults')}
-      message={t('common.noResultsHint')}
-    />
+    <NoResults />
   ) : (
     <EmptyState
       icon="chatbubbles-outline"

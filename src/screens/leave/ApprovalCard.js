@@ -1,7 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, Button, Card, CardHeading, Pill, Row, Text } from '../../components';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  CardHeading,
+  DecisionButtons,
+  Pill,
+  Text,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
 
@@ -61,24 +70,12 @@ export function ApprovalCard({ request, onApprove, onReject }) {
       )}
       <DecisionNote request={request} />
       {isPending && (
-        <Row>
-          <Button
-            flex
-            size="small"
-            variant="secondary"
-            label={t('leave.approvals.reject')}
-            accessibilityLabel={t('leave.approvals.rejectLabel', { name })}
-            onPress={onReject}
-          />
-          <Button
-            flex
-            size="small"
-            icon="checkmark"
-            label={t('leave.approvals.approve')}
-            accessibilityLabel={t('leave.approvals.approveLabel', { name })}
-            onPress={onApprove}
-          />
-        </Row>
+        <DecisionButtons
+          rejectLabel={t('leave.approvals.rejectLabel', { name })}
+          approveLabel={t('leave.approvals.approveLabel', { name })}
+          onReject={onReject}
+          onApprove={onApprove}
+        />
       )}
       {status === 'approved' && request.to_date >= today && (
         <Button

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  DateField,
+  DateRangeFields,
   Form,
-  Row,
   Screen,
   SegmentedField,
   SubmitButton,
@@ -20,7 +19,7 @@ export function LeaveFormScreen() {
   const { t } = useTranslation();
   const today = useFormat().getToday();
   const describeLeaveDates = useDescribeLeaveDates();
-  const { form, fromDate, toDate, extendToFirstDay } = useLeaveForm();
+  const { form, fromDate, toDate } = useLeaveForm();
   const typeOptions = Object.keys(APPEARANCE_BY_TYPE).map((value) => ({
     value,
     label: t(`leave.types.${value}`),
@@ -34,21 +33,7 @@ export function LeaveFormScreen() {
     >
       <Form form={form}>
         <SegmentedField name="type" label={t('leave.form.type')} options={typeOptions} />
-        <Row align="flex-start">
-          <DateField
-            flex
-            name="from_date"
-            label={t('leave.form.firstDay')}
-            minimumValue={today}
-            onChange={extendToFirstDay}
-          />
-          <DateField
-            flex
-            name="to_date"
-            label={t('leave.form.lastDay')}
-            minimumValue={fromDate || today}
-          />
-        </Row>
+        <DateRangeFields minimumDate={today} />
         {fromDate && fromDate <= toDate ? (
           <Banner
             icon="calendar-outline"

@@ -30,9 +30,5 @@ export function useLeaveForm() {
   });
   const [fromDate, toDate] = useWatch({ control: form.control, name: ['from_date', 'to_date'] });
 
-  function extendToFirstDay(firstDate) {
-    if (toDate < firstDate) form.setValue('to_date', firstDate, { shouldValidate: true });
-  }
-
-  return { form, fromDate, toDate, extendToFirstDay };
+  return { form, fromDate, toDate };
 }

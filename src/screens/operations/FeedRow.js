@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Button, ListItem, Pill } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../lib/text';
+import { joinDetails, shortenName } from '../../lib/text';
 import { toLocalDate } from '../../lib/time';
 import { AgeText } from '../alerts/AgeText';
 import { AlertItem } from '../alerts/AlertItem';
@@ -91,7 +91,7 @@ function ScanRow({ item: scan }) {
       icon={scan.method === 'qr' ? 'qr-code-outline' : 'radio-outline'}
       tone="success"
       title={scan.checkpoint_name}
-      subtitle={joinDetails(scan.guard_name, scan.site_name)}
+      subtitle={joinDetails(shortenName(scan.guard_name), scan.site_name)}
       value={isToday ? formatTime(scan.scanned_at) : formatDate(scan.scanned_at)}
       hasChevron={false}
       onPress={() => navigation.navigate('TourDetail', { tourRunId: scan.tour_run_id })}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +11,9 @@ import { EmergencyCard } from './EmergencyCard';
 import { FeedRow } from './FeedRow';
 import { MapPreview } from './MapPreview';
 
-function StatTiles({ liveOps, onToursPress }) {
+function StatTiles({ liveOps }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const onDutyCount = liveOps.guards.length;
   const missingCount = liveOps.unattended_shifts.length;
   const alertCount = liveOps.open_alert_count;
@@ -21,22 +23,24 @@ function StatTiles({ liveOps, onToursPress }) {
         tone="success"
         value={`${onDutyCount} / ${onDutyCount + missingCount}`}
         label={t('operations.stats.onDuty')}
+        onPress={() => navigation.navigate('Schedule')}
       />
       <StatTile
         value={liveOps.tours.length}
         label={t('operations.stats.tours')}
-        onPress={onToursPress}
+        onPress={() => navigation.navigate('TourHistory')}
       />
       <StatTile
         tone={alertCount > 0 ? 'danger' : 'neutral'}
         value={alertCount}
         label={t('operations.stats.alerts')}
+        onPress={() => navigation.navigate('Incidents', { kind: 'alarms' })}
       />
     </Row>
   );
 }
 
-export function LiveOpsFeed({ liveOps, onRefresh, onGuardPress, onDutyPress, onToursPress }) {
+export function LiveOpsFeed({ liveOps, onRefresh, onGuardPress, onDutyPress }) {
   const { t } = useTranslation();
   const [expandedSections, setExpandedSections] = useState([]);
   const expandSection = useCallback(
@@ -67,7 +71,7 @@ export function LiveOpsFeed({ liveOps, onRefresh, onGuardPress, onDutyPress, onT
           <DutyNotice liveOps={liveOps} onPress={onDutyPress} />
           <SetupChecklist />
           <MapPreview onGuardPress={onGuardPress} />
-          <StatTiles liveOps={liveOps} onToursPress={onToursPress} />
+          <StatTiles liveOps={liveOps} />
         </>
       }
       empty={

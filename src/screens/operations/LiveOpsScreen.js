@@ -30,7 +30,7 @@ function HeaderActions({ onDutyPress }) {
   );
 }
 
-export function LiveOpsScreen({ navigation }) {
+export function LiveOpsScreen() {
   const { t } = useTranslation();
   const { formatDate, getToday } = useFormat();
   const query = useLiveOps();
@@ -52,7 +52,6 @@ export function LiveOpsScreen({ navigation }) {
             onRefresh={query.refetch}
             onGuardPress={setGuardId}
             onDutyPress={openDutySheet}
-            onToursPress={() => navigation.navigate('TourHistory')}
           />
         )}
       </QueryState>

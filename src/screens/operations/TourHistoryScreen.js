@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { joinDetails } from '../../lib/text';
+import { joinDetails, shortenName } from '../../lib/text';
 
 import { TourFilters } from './TourFilters';
 import { TourStatusPill } from './TourStatusPill';
@@ -23,7 +23,7 @@ function TourItem({ tour, onPress }) {
   return (
     <ListItem
       title={joinDetails(formatTime(tour.started_at), tour.route_name)}
-      subtitle={joinDetails(tour.guard_name, tour.site_name)}
+      subtitle={joinDetails(shortenName(tour.guard_name), tour.site_name)}
       trailing={
         <Stack gap="xs" align="flex-end">
           <TourStatusPill status={tour.status} />
@@ -67,7 +67,7 @@ export function TourHistoryScreen({ navigation, route }) {
             )}
             empty={
               <EmptyState
-                icon="walk-outline"
+                icon="footsteps-outline"
                 title={t(`operations.history.${emptyReason}.title`)}
                 message={t(`operations.history.${emptyReason}.message`)}
               />

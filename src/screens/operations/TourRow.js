@@ -4,7 +4,7 @@ import { Avatar, ListItem, ProgressSegments, Stack, Text } from '../../component
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormat } from '../../hooks/useFormat';
 import { getTourSegments } from '../../lib/liveOps';
-import { joinDetails } from '../../lib/text';
+import { joinDetails, shortenName } from '../../lib/text';
 import { SECOND_MS, toEpochMs } from '../../lib/time';
 
 /** An active tour. Further props go to the ListItem. */
@@ -19,7 +19,7 @@ export function TourRow({ tour, ...itemProps }) {
     <ListItem
       leading={<Avatar name={tour.guard_name} />}
       title={tour.route_name}
-      subtitle={joinDetails(tour.guard_name, tour.site_name)}
+      subtitle={joinDetails(shortenName(tour.guard_name), tour.site_name)}
       trailing={
         <Text variant="headline" weight="bold">{`${progress.position} / ${progress.total}`}</Text>
       }

@@ -1,31 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterChip, FilterChipRow, SelectSheet } from '../../components';
-
-function FilterMenu({ title, options, value, onChange }) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <FilterChip
-        label={options.find((option) => option.value === value)?.label ?? title}
-        isSelected={value !== null}
-        hasMenu
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <SelectSheet
-          title={title}
-          options={[{ value: null, label: t('common.all') }, ...options]}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
+import { FilterChipRow, FilterMenu } from '../../components';
 
 export function ScheduleFilters({ schedule, filters, onChange }) {
   const { t } = useTranslation();

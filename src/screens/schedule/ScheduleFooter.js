@@ -7,6 +7,7 @@ function WeekButtons({ summary: { openCount, draftCount }, actions }) {
   return (
     <Row>
       <Button
+        size="small"
         variant="secondary"
         icon="flash-outline"
         label={t('schedule.fillOpenShifts')}
@@ -15,6 +16,7 @@ function WeekButtons({ summary: { openCount, draftCount }, actions }) {
         flex
       />
       <Button
+        size="small"
         label={
           draftCount === 0
             ? t('schedule.publish.none')
@@ -33,12 +35,13 @@ function EmptyWeekButtons({ actions }) {
   return (
     <Row>
       <Button
+        size="small"
         variant="secondary"
         label={t('schedule.menu.copyPrevious')}
         onPress={actions.copyPreviousWeek}
         flex
       />
-      <Button label={t('schedule.addShift')} onPress={actions.addShift} flex />
+      <Button size="small" label={t('schedule.addShift')} onPress={actions.addShift} flex />
     </Row>
   );
 }

@@ -8,7 +8,7 @@ import { addDaysToDate, DAYS_PER_WEEK } from '../../lib/time';
 import { useBulkResult } from './useBulkResult';
 
 /** The commands on the shown week. Publishing and copying respect the filters. */
-export function useWeekActions({ week, date, filters, summary, moveByWeeks }) {
+export function useWeekActions({ week, date, filters, visibleSchedule, summary, moveByWeeks }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -53,7 +53,9 @@ export function useWeekActions({ week, date, filters, summary, moveByWeeks }) {
   }
 
   function addShift() {
-    const initialValues = { date, site_id: filters.site_id ?? '', guard_id: filters.guard_id };
+    const sites = visibleSchedule?.sites ?? [];
+    const siteId = sites.length === 1 ? sites[0].id : '';
+    const initialValues = { date, site_id: siteId, guard_id: filters.guard_id };
     navigation.navigate('ShiftForm', { initialValues });
   }
 

@@ -55,6 +55,10 @@ export function useSetupSteps() {
       target: checkpoint && ['RouteForm', { siteId: checkpoint.site_id }],
     },
     { name: 'guard', isDone: Boolean(guard), target: ['StaffInvite', { role: 'guard' }] },
-    { name: 'shift', isDone: false, target: site && ['ShiftForm', {}] },
+    {
+      name: 'shift',
+      isDone: false,
+      target: site && ['ShiftForm', { initialValues: { site_id: site.id } }],
+    },
   ];
 }

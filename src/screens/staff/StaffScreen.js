@@ -7,6 +7,7 @@ import {
   FilterChip,
   FilterChipRow,
   ListItem,
+  NoResults,
   Pill,
   QueryState,
   Screen,
@@ -62,11 +63,7 @@ export function StaffScreen({ navigation }) {
     </Stack>
   );
   const emptyState = searchText ? (
-    <EmptyState
-      icon="search-outline"
-      title={t('common.noResults')}
-      message={t('common.noResultsHint')}
-    />
+    <NoResults />
   ) : (
     <EmptyState
       icon="people-outline"

@@ -110,6 +110,11 @@ export function UserProfile({ user }) {
               title={t('settings.links.Licences')}
               onPress={() => openRoute('Licences')}
             />
+            <ListItem
+              icon="time-outline"
+              title={t('staff.timesheet')}
+              onPress={() => navigation.navigate('GuardTimesheet', { guardId: user.id })}
+            />
           </ListCard>
         </Section>
       )}

@@ -1,19 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { useApprovePayPeriodMutation } from '../../api/generated/endpoints';
-import { Banner, FormSheet, useAppForm, useToast } from '../../components';
+import { Banner, Button, DateRangeFields, FormSheet, useAppForm, useToast } from '../../components';
 import { requiredChoice } from '../../lib/validation';
-
-import { DateRangeFields } from './DateRangeFields';
 
 const schema = object({ from_date: requiredChoice(), to_date: requiredChoice() });
 
 /** @param {{ range: { fromDate: string, toDate: string }, onClose: () => void }} props */
 export function ApprovePeriodSheet({ range, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const showToast = useToast();
-  const [approvePeriod] = useApprovePayPeriodMutation();
+  const [approvePeriod, { error }] = useApprovePayPeriodMutation();
   const form = useAppForm({
     schema,
     shouldConfirmDiscard: false,
@@ -24,6 +24,11 @@ export function ApprovePeriodSheet({ range, onClose }) {
       showToast(t('timesheets.periods.approved'));
     },
   });
+
+  function openReviewQueue() {
+    onClose();
+    navigation.navigate('ReviewQueue');
+  }
 
   return (
     <FormSheet
@@ -38,6 +43,14 @@ export function ApprovePeriodSheet({ range, onClose }) {
         message={t('timesheets.periods.lockNotice')}
         detail={t('timesheets.periods.lockDetail')}
       />
+      {error?.code === 'period_unresolved' && (
+        <Button
+          variant="secondary"
+          icon="flag-outline"
+          label={t('timesheets.periods.openReviewQueue')}
+          onPress={openReviewQueue}
+        />
+      )}
     </FormSheet>
   );
 }

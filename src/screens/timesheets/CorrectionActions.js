@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ReasonSheet, Row } from '../../components';
+import { DecisionButtons, ReasonSheet } from '../../components';
 
 import { useCorrectionDecision } from './useCorrectionDecision';
 
@@ -12,22 +12,12 @@ export function CorrectionActions({ correction }) {
   const name = correction.guard_name;
 
   return (
-    <Row>
-      <Button
-        flex
-        size="small"
-        variant="secondary"
-        label={t('timesheets.correction.reject')}
-        accessibilityLabel={t('timesheets.correction.rejectLabel', { name })}
-        onPress={() => setIsRejecting(true)}
-      />
-      <Button
-        flex
-        size="small"
-        icon="checkmark"
-        label={t('timesheets.correction.approve')}
-        accessibilityLabel={t('timesheets.correction.approveLabel', { name })}
-        onPress={approve}
+    <>
+      <DecisionButtons
+        rejectLabel={t('timesheets.correction.rejectLabel', { name })}
+        approveLabel={t('timesheets.correction.approveLabel', { name })}
+        onReject={() => setIsRejecting(true)}
+        onApprove={approve}
       />
       {isRejecting && (
         <ReasonSheet
@@ -40,6 +30,6 @@ export function CorrectionActions({ correction }) {
           onClose={() => setIsRejecting(false)}
         />
       )}
-    </Row>
+    </>
   );
 }

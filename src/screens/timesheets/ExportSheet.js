@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, Row, SegmentedField, SelectField } from '../../components';
+import { DateRangeFields, FormSheet, Row, SegmentedField, SelectField } from '../../components';
 
-import { DateRangeFields } from './DateRangeFields';
 import { useExportForm } from './useExportForm';
 
 const FORMATS = ['xlsx', 'csv'];

@@ -5,6 +5,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  NoResults,
   QueryState,
   Screen,
   SearchField,
@@ -106,13 +107,17 @@ export function TimesheetsScreen({ navigation }) {
             items={timesheets.rows}
             getKey={(row) => row.guard_id ?? row.site_id}
             renderItem={renderRow}
-            header={renderHeader(overview)}
+            header={overview.guards.length + overview.sites.length > 0 && renderHeader(overview)}
             empty={
-              <EmptyState
-                icon={searchText ? 'search-outline' : 'time-outline'}
-                title={searchText ? t('common.noResults') : t('timesheets.emptyTitle')}
-                message={searchText ? t('common.noResultsHint') : t('timesheets.emptyMessage')}
-              />
+              searchText ? (
+                <NoResults />
+              ) : (
+                <EmptyState
+                  icon="time-outline"
+                  title={t('timesheets.emptyTitle')}
+                  message={t('timesheets.emptyMessage')}
+                />
+              )
             }
             onRefresh={query.refetch}
           />

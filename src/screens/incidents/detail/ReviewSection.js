@@ -5,15 +5,14 @@ import { object } from 'yup';
 import {
   Button,
   Card,
+  CardHeading,
   FormSheet,
   IconTile,
   ListCard,
   ListItem,
-  Row,
   Section,
   SegmentedControl,
   Stack,
-  Text,
   TextField,
   useAppForm,
 } from '../../../components';
@@ -51,20 +50,16 @@ function ReleaseCard({ incident: { released, released_at: releasedAt }, onReleas
   const releaseText = releasedAt ? formatDateTime(releasedAt) : t('incidents.review.automatic');
   return (
     <Card>
-      <Row gap="md">
-        <IconTile
-          icon={released ? 'eye-outline' : 'eye-off-outline'}
-          tone={released ? 'success' : 'neutral'}
-        />
-        <Stack gap="xxs" flex>
-          <Text variant="headline">
-            {released ? t('incidents.review.released') : t('incidents.review.notReleased')}
-          </Text>
-          <Text variant="caption" color="muted">
-            {released ? releaseText : t('incidents.review.notReleasedHint')}
-          </Text>
-        </Stack>
-      </Row>
+      <CardHeading
+        leading={
+          <IconTile
+            icon={released ? 'eye-outline' : 'eye-off-outline'}
+            tone={released ? 'success' : 'neutral'}
+          />
+        }
+        title={released ? t('incidents.review.released') : t('incidents.review.notReleased')}
+        subtitle={released ? releaseText : t('incidents.review.notReleasedHint')}
+      />
       {!released && (
         <Button size="small" label={t('incidents.review.release')} onPress={onRelease} />
       )}

@@ -21,7 +21,7 @@ function NoIncidents({ isFiltered, onClearFilters }) {
   const { t } = useTranslation();
   return isFiltered ? (
     <EmptyState
-      icon="options-outline"
+      icon="funnel-outline"
       title={t('common.noResults')}
       message={t('incidents.filters.emptyMessage')}
       actionLabel={t('incidents.filters.clear')}
@@ -53,7 +53,7 @@ export function PlannerIncidents() {
       isRefreshing={query.isFetching && !query.isLoading}
       actions={
         <IconButton
-          icon="options-outline"
+          icon="funnel-outline"
           label={t('incidents.filters.title')}
           variant={isFiltered ? 'filled' : 'outlined'}
           onPress={() => setIsFilterSheetOpen(true)}

@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,8 +15,12 @@ const STATUSES_BY_KIND = {
 export function useIncidentFilters() {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const [kind, setKind] = useState('incidents');
-  const [filters, setFilters] = useState({});
+  const navigation = useNavigation();
+  const kind = useRoute().params?.kind ?? 'incidents';
+  const [selectedFilters, setFilters] = useState({});
+  const { status: selectedStatus, ...otherFilters } = selectedFilters;
+  // The two lists have different statuses.
+  const filters = STATUSES_BY_KIND[kind].includes(selectedStatus) ? selectedFilters : otherFilters;
   const { items: clients } = usePagedQuery('listClients', {}, { loadAll: true });
   const { items: sites } = usePagedQuery('listSites', {}, { loadAll: true });
 
@@ -35,14 +40,9 @@ export function useIncidentFilters() {
 
   const clearFilter = (name) => applyFilters({ ...filters, [name]: null });
 
-  function selectKind(nextKind) {
-    setKind(nextKind);
-    if (!STATUSES_BY_KIND[nextKind].includes(filters.status)) clearFilter('status');
-  }
-
   return {
     kind,
-    selectKind,
+    selectKind: (nextKind) => navigation.setParams({ kind: nextKind }),
     filters,
     applyFilters,
     clearFilter,

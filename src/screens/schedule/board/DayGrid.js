@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Avatar, IconTile } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormat } from '../../../hooks/useFormat';
-import { shortenName } from '../../../lib/schedule/shifts';
+import { shortenName } from '../../../lib/text';
 import { MINUTE_MS } from '../../../lib/time';
 import { useStyles } from '../../../theme';
 

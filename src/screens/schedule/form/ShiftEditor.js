@@ -9,16 +9,13 @@ import {
   SubmitButton,
   TextField,
 } from '../../../components';
-import { hasStarted } from '../../../lib/schedule/shifts';
 import { BulkResultSheet } from '../BulkResultSheet';
 import { NoSitesState } from '../NoSitesState';
 
 import { GuardField } from './GuardField';
 import { RepeatFields } from './RepeatFields';
-import { ShiftActions } from './ShiftActions';
-import { ShiftHistory } from './ShiftHistory';
-import { ShiftStatus } from './ShiftStatus';
 import { SiteFields } from './SiteFields';
+import { StoredShiftSections } from './StoredShiftSections';
 import { TimeFields } from './TimeFields';
 import { useShiftForm } from './useShiftForm';
 
@@ -61,20 +58,30 @@ export function ShiftEditor({ shift, initialValues, reloadShift }) {
   const hasSites = scheduleQuery.data?.sites.length > 0;
 
   function renderFields(schedule) {
-    return (
-      <Form form={form}>
-        {isStale && <Banner tone="warning" message={t('schedule.form.stale')} />}
-        {shift && <ShiftStatus shift={shift} />}
-        {shift && hasStarted(shift) && (
-          <Banner icon="lock-closed-outline" message={t('schedule.form.started')} />
-        )}
+    const fields = (
+      <>
         <SiteFields sites={schedule.sites} values={values} />
         <TimeFields values={values} times={times} />
         <GuardField schedule={schedule} shift={shift} times={times} findings={findings} />
         <TextField name="notes" label={t('schedule.form.notes')} multiline />
         <RepeatFields values={values} />
-        {shift && <ShiftActions shift={shift} form={form} bulkResult={bulkResult} />}
-        {shift && <ShiftHistory shiftId={shift.id} />}
+      </>
+    );
+    return (
+      <Form form={form}>
+        {isStale && <Banner tone="warning" message={t('schedule.form.stale')} />}
+        {shift ? (
+          <StoredShiftSections
+            shift={shift}
+            guard={schedule.guards.find(({ id }) => id === shift.guard_id)}
+            form={form}
+            onResult={bulkResult.report}
+          >
+            {fields}
+          </StoredShiftSections>
+        ) : (
+          fields
+        )}
       </Form>
     );
   }

@@ -42,7 +42,7 @@ export function useShiftActions({ shift, form, report }) {
       form.reset();
       await runAction(runCommand);
     }
-    return { title, icon, isDestructive: true, onPress: confirmAndRun };
+    return { title, icon, onPress: confirmAndRun };
   }
 
   async function cancelShift() {
@@ -70,15 +70,19 @@ export function useShiftActions({ shift, form, report }) {
   const isPlanned = isDraft || shift.status === 'published';
   const hasEnded = toEpochMs(shift.end_at) <= currentTime;
   const findReplacement = {
-    title: t('schedule.form.findReplacement'),
+    title: shift.guard_id ? t('schedule.form.findReplacement') : t('schedule.form.findGuard'),
     icon: 'people-outline',
     onPress: () => navigation.navigate('FindReplacement', { shiftId }),
   };
-  return [
-    isPlanned && !hasEnded && findReplacement,
-    hasStarted(shift) && !hasEnded && createCommand('handOver', 'swap-horizontal', handOver),
-    isDraft && createCommand('delete', 'trash-outline', deleteDraft),
-    isPlanned && !isDraft && createCommand('cancel', 'close-circle-outline', cancelShift),
-    isPlanned && shift.series_id && createCommand('cancelFollowing', 'repeat', cancelFollowing),
-  ].filter(Boolean);
+  return {
+    staffingActions: [
+      isPlanned && !hasEnded && findReplacement,
+      hasStarted(shift) && !hasEnded && createCommand('handOver', 'swap-horizontal', handOver),
+    ].filter(Boolean),
+    removalActions: [
+      isDraft && createCommand('delete', 'trash-outline', deleteDraft),
+      isPlanned && !isDraft && createCommand('cancel', 'close-circle-outline', cancelShift),
+      isPlanned && shift.series_id && createCommand('cancelFollowing', 'repeat', cancelFollowing),
+    ].filter(Boolean),
+  };
 }

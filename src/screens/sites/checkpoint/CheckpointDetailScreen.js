@@ -9,6 +9,24 @@ import { useCheckpointDetail } from './useCheckpointDetail';
 export function CheckpointDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { query, checkpoint, site, reactivate, remove } = useCheckpointDetail(route.params);
+  const { siteId, checkpointId, isNew } = route.params;
+
+  function renderFooter() {
+    if (!checkpoint.active) {
+      return <Button label={t('sites.checkpoint.reactivate')} onPress={reactivate} />;
+    }
+    const addNextCheckpoint = () => navigation.replace('CheckpointForm', { siteId });
+    return (
+      isNew && (
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('sites.checkpoint.addNext')}
+          onPress={addNextCheckpoint}
+        />
+      )
+    );
+  }
 
   return (
     <Screen
@@ -20,15 +38,11 @@ export function CheckpointDetailScreen({ navigation, route }) {
             variant="plain"
             icon="create-outline"
             label={t('sites.checkpoint.edit')}
-            onPress={() => navigation.navigate('CheckpointForm', route.params)}
+            onPress={() => navigation.navigate('CheckpointForm', { siteId, checkpointId })}
           />
         )
       }
-      footer={
-        checkpoint?.active === false && (
-          <Button label={t('sites.checkpoint.reactivate')} onPress={reactivate} />
-        )
-      }
+      footer={checkpoint && renderFooter()}
       isRefreshing={query.isRefreshing}
       onRefresh={query.refetch}
     >

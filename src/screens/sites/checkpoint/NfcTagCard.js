@@ -1,6 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, IconTile, Pill, Row, Stack, Text } from '../../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  CardHeading,
+  IconTile,
+  Pill,
+  Row,
+  Stack,
+  Text,
+} from '../../../components';
 
 import { useNfcBinding } from './useNfcBinding';
 
@@ -31,18 +41,12 @@ export function NfcTagCard({ checkpoint }) {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="radio-outline" tone={uid ? 'success' : 'neutral'} />
-        <Stack gap="xxs" flex>
-          <Text role="heading" variant="headline">
-            {t('sites.nfc.title')}
-          </Text>
-          <Text variant="caption" color="muted">
-            {uid ? formatUid(uid) : t('sites.nfc.unboundHint')}
-          </Text>
-        </Stack>
-        {uid ? <Pill tone="success" label={t('sites.nfc.bound')} /> : null}
-      </Row>
+      <CardHeading
+        leading={<IconTile icon="radio-outline" tone={uid ? 'success' : 'neutral'} />}
+        title={t('sites.nfc.title')}
+        subtitle={uid ? formatUid(uid) : t('sites.nfc.unboundHint')}
+        trailing={uid ? <Pill tone="success" label={t('sites.nfc.bound')} /> : null}
+      />
       {failureMessage ? <Banner tone="danger" message={failureMessage} /> : null}
       {uid ? (
         <Row>

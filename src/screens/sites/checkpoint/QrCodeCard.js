@@ -3,19 +3,10 @@ import { View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 
 import { useReplaceQrCodeMutation } from '../../../api/generated/endpoints';
-import {
-  Button,
-  Card,
-  IconTile,
-  Row,
-  Stack,
-  Text,
-  useConfirm,
-  useRunAction,
-} from '../../../components';
+import { Button, Card, CardHeading, IconTile, useConfirm, useRunAction } from '../../../components';
 import { QR_ERROR_CORRECTION_LEVEL } from '../../../lib/qrSheet';
 import { useStyles } from '../../../theme';
-import { useQrLabels } from '../useQrLabels';
+import { QrLabelButtons } from '../QrLabelButtons';
 
 const QR_CODE_SIZE = 148;
 
@@ -25,7 +16,6 @@ export function QrCodeCard({ site, checkpoint }) {
   const confirm = useConfirm();
   const runAction = useRunAction();
   const [replaceQrCode] = useReplaceQrCodeMutation();
-  const { printLabels, shareLabels } = useQrLabels(site, [checkpoint]);
 
   async function replaceCode() {
     const isConfirmed = await confirm({
@@ -42,38 +32,20 @@ export function QrCodeCard({ site, checkpoint }) {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="qr-code-outline" />
-        <Stack gap="xxs" flex>
-          <Text role="heading" variant="headline">
-            {t('sites.qr.title')}
-          </Text>
-          <Text variant="caption" color="muted">
-            {t('sites.qr.hint')}
-          </Text>
-        </Stack>
-      </Row>
+      <CardHeading
+        leading={<IconTile icon="qr-code-outline" />}
+        title={t('sites.qr.title')}
+        subtitle={t('sites.qr.hint')}
+      />
       <View accessible role="img" aria-label={t('sites.qr.title')} style={styles.quietZone}>
         <QrCode value={checkpoint.qr_code} size={QR_CODE_SIZE} ecl={QR_ERROR_CORRECTION_LEVEL} />
       </View>
-      <Row>
-        <Button
-          flex
-          size="small"
-          variant="secondary"
-          icon="print-outline"
-          label={t('sites.qr.print')}
-          onPress={printLabels}
-        />
-        <Button
-          flex
-          size="small"
-          variant="secondary"
-          icon="share-outline"
-          label={t('common.share')}
-          onPress={shareLabels}
-        />
-      </Row>
+      <QrLabelButtons
+        site={site}
+        checkpoints={[checkpoint]}
+        printLabel={t('sites.qr.print')}
+        shareLabel={t('common.share')}
+      />
       <Button size="small" variant="plain" label={t('sites.qr.replace')} onPress={replaceCode} />
     </Card>
   );

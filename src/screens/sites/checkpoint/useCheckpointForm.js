@@ -22,7 +22,7 @@ export function useCheckpointForm({ site, checkpoint }) {
       navigation.goBack();
     } else {
       const { id } = await createCheckpoint({ body: { ...values, site_id: site.id } }).unwrap();
-      navigation.replace('CheckpointDetail', { siteId: site.id, checkpointId: id });
+      navigation.replace('CheckpointDetail', { siteId: site.id, checkpointId: id, isNew: true });
     }
     showToast(t('sites.checkpoint.saved'));
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
+  NoResults,
   QueryState,
   Screen,
   SearchField,
@@ -18,13 +19,7 @@ import { useClients } from './useClients';
 function NoClients({ isSearching, isArchived }) {
   const { t } = useTranslation();
   if (isSearching) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title={t('common.noResults')}
-        message={t('common.noResultsHint')}
-      />
-    );
+    return <NoResults />;
   }
   if (isArchived) {
     return (

@@ -2,13 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, IconButton, QueryState, Screen } from '../../../components';
 
-import { SiteCheckpoints, SiteLinks, SiteMap, SiteRoutes, SiteStaffing } from './SiteSections';
+import { SiteCheckpoints } from './SiteCheckpoints';
+import { SiteRoutes } from './SiteRoutes';
+import { SiteLinks, SiteMap, SiteStaffing } from './SiteSections';
 import { useSiteDetail } from './useSiteDetail';
 
 export function SiteDetailScreen({ navigation, route }) {
   const { siteId } = route.params;
   const { t } = useTranslation();
   const { query, site, client, isArchived, archive, restore } = useSiteDetail(siteId);
+  const openForm = () => navigation.navigate('SiteForm', { siteId });
 
   return (
     <Screen
@@ -20,7 +23,7 @@ export function SiteDetailScreen({ navigation, route }) {
             variant="plain"
             icon="create-outline"
             label={t('sites.site.edit')}
-            onPress={() => navigation.navigate('SiteForm', { siteId })}
+            onPress={openForm}
           />
         )
       }
@@ -42,7 +45,7 @@ export function SiteDetailScreen({ navigation, route }) {
               routes={routes.items}
               canAdd={!isArchived && checkpoints.items.some((checkpoint) => checkpoint.active)}
             />
-            <SiteStaffing site={site} planners={planners} />
+            <SiteStaffing site={site} planners={planners} onEdit={openForm} />
             {!isArchived && (
               <Button
                 variant="danger"
