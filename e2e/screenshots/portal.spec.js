@@ -61,7 +61,7 @@ test("a planner's revisions", async ({ company, server, openPhone, setTime }) =>
 
   const { page } = await openPhone(company.admin);
   await page.getByRole('tab', { name: 'More' }).click();
-  await pressButton(page, /Reports/);
+  await pressButton(page, 'Patrol reports');
   await pressButton(page, /^Revisions of/);
   await expect(page.getByText('Revision 1')).toBeVisible();
   await captureScreen(page, 'portal/revisions');
