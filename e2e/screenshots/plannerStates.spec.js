@@ -13,7 +13,7 @@ const LINK_NAMES = [
   'Deletion requests',
 ];
 /** The app shows no tab until these have loaded. */
-const SESSION_PATH_PATTERN = /^\/(auth\/.*|me|company)$/;
+const SESSION_PATH_PATTERN = /^\/(auth\/.*|dev\/.*|me|company)$/;
 const SERVER_ERROR = {
   status: 500,
   headers: { 'Access-Control-Allow-Origin': '*' },

@@ -6,7 +6,8 @@ import { useTheme } from '../theme';
 
 /** About 170 m, the closest that the map zooms by itself. */
 const MIN_SPAN_DEGREES = 0.0015;
-const FIT_MARGIN_FACTOR = 1.5;
+/** Leaves room for a pin with a label at the edge of a 200-point map. */
+const FIT_MARGIN_FACTOR = 1.8;
 const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function getAxis(values) {

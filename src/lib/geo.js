@@ -1,4 +1,6 @@
 const EARTH_RADIUS_M = 6_371_000;
+/** About 1 m. */
+const COORDINATE_DIGIT_COUNT = 5;
 
 const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
@@ -10,4 +12,8 @@ export function computeDistanceM(from, to) {
       Math.cos(toRadians(to.lat)) *
       Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function formatCoordinates({ lat, lng }) {
+  return [lat, lng].map((degrees) => degrees.toFixed(COORDINATE_DIGIT_COUNT)).join(', ');
 }

@@ -107,6 +107,7 @@ it('leads to the review queue when a period has an unresolved entry', async () =
   await renderApp({ account: company.admin, route: 'PayPeriods' });
   await pressControl('Approve a period');
   await pickTime('First day', '2025-01-06');
+  await pickTime('Last day', '2025-01-12');
   await pressControl('Approve and lock');
 
   await pressControl('Open the review queue');

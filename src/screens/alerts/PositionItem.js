@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListItem } from '../../components';
+import { formatCoordinates } from '../../lib/geo';
 import { joinDetails } from '../../lib/text';
 
 import { AgeText } from './AgeText';
-
-const COORDINATE_DIGIT_COUNT = 5;
 
 /** A guard's coordinates, to pass on by phone, with their age. `position` may be missing. */
 export function PositionItem({ position }) {
@@ -21,8 +20,7 @@ export function PositionItem({ position }) {
     );
   }
 
-  const { lat, lng, accuracy_m: accuracy, recorded_at: recordedAt } = position;
-  const coordinates = [lat, lng].map((value) => value.toFixed(COORDINATE_DIGIT_COUNT)).join(', ');
+  const { accuracy_m: accuracy, recorded_at: recordedAt } = position;
   return (
     <ListItem
       icon="location-outline"
@@ -32,7 +30,7 @@ export function PositionItem({ position }) {
         </>
       }
       subtitle={joinDetails(
-        coordinates,
+        formatCoordinates(position),
         accuracy !== null && t('alerts.accuracy', { meters: Math.round(accuracy) }),
       )}
     />

@@ -1,5 +1,7 @@
+import { PLANNER_ROLES } from '../../lib/roles';
+
 import { DocumentsScreen } from './DocumentsScreen';
 
 export const documentsScreens = {
-  Documents: { component: DocumentsScreen, roles: ['admin', 'supervisor', 'client'] },
+  Documents: { component: DocumentsScreen, roles: [...PLANNER_ROLES, 'client'] },
 };

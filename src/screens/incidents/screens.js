@@ -1,8 +1,8 @@
+import { STAFF_ROLES } from '../../lib/roles';
+
 import { IncidentDetailScreen } from './detail/IncidentDetailScreen';
 import { IncidentFormScreen } from './form/IncidentFormScreen';
 import { IncidentsScreen } from './list/IncidentsScreen';
-
-const STAFF_ROLES = ['admin', 'supervisor', 'guard'];
 
 export const incidentsScreens = {
   Incidents: { component: IncidentsScreen, roles: STAFF_ROLES },

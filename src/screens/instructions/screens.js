@@ -1,9 +1,8 @@
+import { PLANNER_ROLES, STAFF_ROLES } from '../../lib/roles';
+
 import { HandoverNotesScreen } from './HandoverNotesScreen';
 import { InstructionsFormScreen } from './InstructionsFormScreen';
 import { SiteInstructionsScreen } from './SiteInstructionsScreen';
-
-const PLANNER_ROLES = ['admin', 'supervisor'];
-const STAFF_ROLES = [...PLANNER_ROLES, 'guard'];
 
 export const instructionsScreens = {
   SiteInstructions: { component: SiteInstructionsScreen, roles: STAFF_ROLES },

@@ -1,3 +1,5 @@
+import { PLANNER_ROLES } from '../../lib/roles';
+
 import { LeaveApprovalsScreen } from './LeaveApprovalsScreen';
 import { LeaveFormScreen } from './LeaveFormScreen';
 import { LeaveScreen } from './LeaveScreen';
@@ -5,5 +7,5 @@ import { LeaveScreen } from './LeaveScreen';
 export const leaveScreens = {
   Leave: { component: LeaveScreen, roles: ['guard'] },
   LeaveForm: { component: LeaveFormScreen, roles: ['guard'], presentation: 'modal' },
-  LeaveApprovals: { component: LeaveApprovalsScreen, roles: ['admin', 'supervisor'] },
+  LeaveApprovals: { component: LeaveApprovalsScreen, roles: PLANNER_ROLES },
 };

@@ -1,7 +1,9 @@
+import { STAFF_ROLES } from '../../lib/roles';
+
 import { InboxScreen } from './InboxScreen';
 import { NotificationPreferencesScreen } from './NotificationPreferencesScreen';
 
-const roles = ['admin', 'supervisor', 'guard', 'client'];
+const roles = [...STAFF_ROLES, 'client'];
 
 export const notificationsScreens = {
   Inbox: { component: InboxScreen, roles },

@@ -1,6 +1,7 @@
 import { useUpdateMeMutation } from '../../api/generated/endpoints';
 import { useRunAction } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { isPlannerRole } from '../../lib/roles';
 
 import { MUTABLE_CATEGORIES_BY_ROLE } from './categories';
 
@@ -19,7 +20,7 @@ export function useNotificationPreferences() {
 
   return {
     categories: MUTABLE_CATEGORIES_BY_ROLE[user.role],
-    receivesAlarms: user.role === 'admin' || user.role === 'supervisor',
+    receivesAlarms: isPlannerRole(user.role),
     isEnabled: (category) => !mutedCategories.includes(category),
     setEnabled,
   };

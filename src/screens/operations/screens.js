@@ -1,3 +1,4 @@
+import { PLANNER_ROLES } from '../../lib/roles';
 import { useOpenAlertCount } from '../alerts/useOpenAlertCount';
 
 import { LiveMapScreen } from './LiveMapScreen';
@@ -5,11 +6,9 @@ import { LiveOpsScreen } from './LiveOpsScreen';
 import { TourDetailScreen } from './TourDetailScreen';
 import { TourHistoryScreen } from './TourHistoryScreen';
 
-const roles = ['admin', 'supervisor'];
-
 export const operationsScreens = {
-  LiveOps: { component: LiveOpsScreen, roles, useBadgeCount: useOpenAlertCount },
-  LiveMap: { component: LiveMapScreen, roles },
-  TourHistory: { component: TourHistoryScreen, roles },
-  TourDetail: { component: TourDetailScreen, roles },
+  LiveOps: { component: LiveOpsScreen, roles: PLANNER_ROLES, useBadgeCount: useOpenAlertCount },
+  LiveMap: { component: LiveMapScreen, roles: PLANNER_ROLES },
+  TourHistory: { component: TourHistoryScreen, roles: PLANNER_ROLES },
+  TourDetail: { component: TourDetailScreen, roles: PLANNER_ROLES },
 };

@@ -51,7 +51,7 @@ export function useMapMarkers(onGuardPress) {
 
 const createStyles = ({ colors, radius, spacing }) => ({
   age: {
-    marginTop: -spacing.md,
+    marginTop: -spacing.sm,
     overflow: 'hidden',
     paddingHorizontal: spacing.xs + spacing.xxs,
     borderRadius: radius.cell,

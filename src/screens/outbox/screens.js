@@ -1,5 +1,7 @@
+import { STAFF_ROLES } from '../../lib/roles';
+
 import { PendingItemsScreen } from './PendingItemsScreen';
 
 export const outboxScreens = {
-  PendingItems: { component: PendingItemsScreen, roles: ['admin', 'supervisor', 'guard'] },
+  PendingItems: { component: PendingItemsScreen, roles: STAFF_ROLES },
 };

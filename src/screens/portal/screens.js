@@ -1,8 +1,10 @@
+import { PLANNER_ROLES } from '../../lib/roles';
+
 import { CoverageScreen } from './coverage/CoverageScreen';
 import { SiteCoverageScreen } from './coverage/SiteCoverageScreen';
 import { ReportsScreen } from './reports/ReportsScreen';
 
-const PORTAL_ROLES = ['admin', 'supervisor', 'client'];
+const PORTAL_ROLES = [...PLANNER_ROLES, 'client'];
 
 export const portalScreens = {
   Coverage: { component: CoverageScreen, roles: PORTAL_ROLES },

@@ -1,9 +1,9 @@
+import { PLANNER_ROLES } from '../../lib/roles';
+
 import { ShiftFormScreen } from './form/ShiftFormScreen';
 import { ScheduleScreen } from './ScheduleScreen';
 
-const roles = ['admin', 'supervisor'];
-
 export const scheduleScreens = {
-  Schedule: { component: ScheduleScreen, roles },
-  ShiftForm: { component: ShiftFormScreen, roles },
+  Schedule: { component: ScheduleScreen, roles: PLANNER_ROLES },
+  ShiftForm: { component: ShiftFormScreen, roles: PLANNER_ROLES },
 };

@@ -1,10 +1,11 @@
+import { STAFF_ROLES } from '../../lib/roles';
+
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { MoreScreen } from './MoreScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { useMoreBadgeCount } from './useMoreBadges';
 
-const STAFF_ROLES = ['admin', 'supervisor', 'guard'];
 const ALL_ROLES = [...STAFF_ROLES, 'client'];
 
 export const settingsScreens = {

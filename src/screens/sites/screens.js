@@ -1,3 +1,5 @@
+import { PLANNER_ROLES } from '../../lib/roles';
+
 import { CheckpointDetailScreen } from './checkpoint/CheckpointDetailScreen';
 import { CheckpointFormScreen } from './checkpoint/CheckpointFormScreen';
 import { ClientDetailScreen } from './client/ClientDetailScreen';
@@ -6,14 +8,12 @@ import { RouteFormScreen } from './route/RouteFormScreen';
 import { SiteDetailScreen } from './site/SiteDetailScreen';
 import { SiteFormScreen } from './site/SiteFormScreen';
 
-const roles = ['admin', 'supervisor'];
-
 export const sitesScreens = {
-  Clients: { component: ClientsScreen, roles },
-  ClientDetail: { component: ClientDetailScreen, roles },
-  SiteDetail: { component: SiteDetailScreen, roles },
-  SiteForm: { component: SiteFormScreen, roles },
-  CheckpointDetail: { component: CheckpointDetailScreen, roles },
-  CheckpointForm: { component: CheckpointFormScreen, roles },
-  RouteForm: { component: RouteFormScreen, roles },
+  Clients: { component: ClientsScreen, roles: PLANNER_ROLES },
+  ClientDetail: { component: ClientDetailScreen, roles: PLANNER_ROLES },
+  SiteDetail: { component: SiteDetailScreen, roles: PLANNER_ROLES },
+  SiteForm: { component: SiteFormScreen, roles: PLANNER_ROLES },
+  CheckpointDetail: { component: CheckpointDetailScreen, roles: PLANNER_ROLES },
+  CheckpointForm: { component: CheckpointFormScreen, roles: PLANNER_ROLES },
+  RouteForm: { component: RouteFormScreen, roles: PLANNER_ROLES },
 };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetUserQuery } from '../../api/generated/endpoints';
 import { IconButton, QueryState, Screen, Skeleton } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { canManageUser } from '../../lib/staff';
+import { canManageUser, getAccountStatus } from '../../lib/staff';
 
 import { AccountActions } from './AccountActions';
 import { EditUserSheet } from './EditUserSheet';
@@ -17,6 +17,9 @@ export function StaffDetailScreen({ route }) {
   const [isEditing, setIsEditing] = useState(false);
   const user = query.data;
   const canManage = user !== undefined && canManageUser(currentUser, user);
+  const hasAccountActions = canManage && user.id !== currentUser.id;
+  // An active account's only action is deactivation, which is too rare for the footer.
+  const isActive = user !== undefined && getAccountStatus(user) === 'active';
 
   return (
     <Screen
@@ -32,11 +35,12 @@ export function StaffDetailScreen({ route }) {
           />
         )
       }
-      footer={canManage && user.id !== currentUser.id && <AccountActions user={user} />}
+      footer={hasAccountActions && !isActive && <AccountActions user={user} />}
     >
       <QueryState query={query} skeleton={<Skeleton hasHero rowCount={3} />}>
         {(loadedUser) => <UserProfile user={loadedUser} />}
       </QueryState>
+      {hasAccountActions && isActive && <AccountActions user={user} />}
       {isEditing && <EditUserSheet user={user} onClose={() => setIsEditing(false)} />}
     </Screen>
   );

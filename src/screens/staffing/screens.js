@@ -1,11 +1,10 @@
+import { PLANNER_ROLES, STAFF_ROLES } from '../../lib/roles';
+
 import { AvailabilityScreen } from './availability/AvailabilityScreen';
 import { FillOpenShiftsScreen } from './fill/FillOpenShiftsScreen';
 import { LicencesScreen } from './licences/LicencesScreen';
 import { FindReplacementScreen } from './replacement/FindReplacementScreen';
 import { ShiftRequestsScreen } from './requests/ShiftRequestsScreen';
-
-const PLANNER_ROLES = ['admin', 'supervisor'];
-const STAFF_ROLES = [...PLANNER_ROLES, 'guard'];
 
 export const staffingScreens = {
   Availability: { component: AvailabilityScreen, roles: STAFF_ROLES },

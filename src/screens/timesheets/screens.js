@@ -1,3 +1,5 @@
+import { PLANNER_ROLES, STAFF_ROLES } from '../../lib/roles';
+
 import { CorrectionFormScreen } from './CorrectionFormScreen';
 import { GuardTimesheetScreen } from './GuardTimesheetScreen';
 import { PayPeriodsScreen } from './PayPeriodsScreen';
@@ -6,15 +8,13 @@ import { TimeEntryDetailScreen } from './TimeEntryDetailScreen';
 import { TimeEntryFormScreen } from './TimeEntryFormScreen';
 import { TimesheetsScreen } from './TimesheetsScreen';
 
-const planners = ['admin', 'supervisor'];
-
 export const timesheetsScreens = {
-  Timesheets: { component: TimesheetsScreen, roles: planners },
-  GuardTimesheet: { component: GuardTimesheetScreen, roles: planners },
+  Timesheets: { component: TimesheetsScreen, roles: PLANNER_ROLES },
+  GuardTimesheet: { component: GuardTimesheetScreen, roles: PLANNER_ROLES },
   MyTimesheet: { component: GuardTimesheetScreen, roles: ['guard'] },
-  TimeEntryDetail: { component: TimeEntryDetailScreen, roles: [...planners, 'guard'] },
+  TimeEntryDetail: { component: TimeEntryDetailScreen, roles: STAFF_ROLES },
   TimeEntryForm: { component: TimeEntryFormScreen, roles: ['admin'], presentation: 'modal' },
   CorrectionForm: { component: CorrectionFormScreen, roles: ['guard'], presentation: 'modal' },
-  ReviewQueue: { component: ReviewQueueScreen, roles: planners },
-  PayPeriods: { component: PayPeriodsScreen, roles: planners },
+  ReviewQueue: { component: ReviewQueueScreen, roles: PLANNER_ROLES },
+  PayPeriods: { component: PayPeriodsScreen, roles: PLANNER_ROLES },
 };

@@ -19,7 +19,9 @@ import {
 } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormat } from '../../../hooks/useFormat';
+import { formatCoordinates } from '../../../lib/geo';
 import { listIncidentPhotos } from '../../../lib/incidents';
+import { isPlannerRole } from '../../../lib/roles';
 import { joinDetails } from '../../../lib/text';
 import { CATEGORY_ICONS, SEVERITY_TONES } from '../appearance';
 import { IncidentStatusPill } from '../IncidentStatusPill';
@@ -79,7 +81,7 @@ function PositionSection({ incident: { id, lat, lng, accuracy_m: accuracy, categ
     <Section
       title={title}
       hint={joinDetails(
-        `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+        formatCoordinates({ lat, lng }),
         accuracy && t('incidents.accuracy', { metres: Math.ceil(accuracy) }),
       )}
     >
@@ -91,8 +93,9 @@ function PositionSection({ incident: { id, lat, lng, accuracy_m: accuracy, categ
 /** Shows the fields that the role's schema has. */
 export function IncidentContent({ incident }) {
   const { t } = useTranslation();
-  const { role } = useCurrentUser();
-  const isPlanner = role === 'admin' || role === 'supervisor';
+  const navigation = useNavigation();
+  const isPlanner = isPlannerRole(useCurrentUser().role);
+  const openSite = () => navigation.navigate('SiteDetail', { siteId: incident.site_id });
   return (
     <>
       {incident.delivery && <DeliveryBanner incident={incident} />}
@@ -102,12 +105,14 @@ export function IncidentContent({ incident }) {
           icon="business-outline"
           title={incident.site_name}
           subtitle={incident.client_name ?? t('incidents.site')}
+          onPress={isPlanner ? openSite : undefined}
         />
         {isPlanner && (
           <ListItem
             leading={<Avatar name={incident.guard_name} />}
             title={incident.guard_name}
             subtitle={t('incidents.detail.reporterRole')}
+            onPress={() => navigation.navigate('StaffDetail', { userId: incident.guard_id })}
           />
         )}
       </ListCard>
