@@ -26,6 +26,16 @@ def test_deactivation_closes_socket(admin, guard, run_jobs):
     assert not socket.is_connected()
 
 
+def test_access_check_reaches_the_last_batch(admin, guard, run_jobs, monkeypatch):
+    monkeypatch.setattr("watchpost.accounts.socket_auth._ACCESS_CHECK_BATCH_SIZE", 1)
+    sockets = [admin.connect_socket(), guard.connect_socket()]
+    admin.update_row(f"/users/{guard.id}", active=False)
+
+    run_jobs()
+
+    assert [socket.is_connected() for socket in sockets] == [True, False]
+
+
 def test_deactivated_guard_receives_no_further_event(company, admin, guard):
     company.create_shift()
     socket = guard.connect_socket()

@@ -83,7 +83,7 @@ class WarningOverride(CompanyRow, Base):
 
 
 class GuardScheduleVersion(CompanyRow, Base):
-    """Incremented before any check of a guard's shifts or leave, which serializes the writers."""
+    """On PostgreSQL, incremented before a check of a guard's calendar, to serialize its writers."""
 
     __tablename__ = "guard_schedule_versions"
     __table_args__ = (UniqueConstraint("guard_id"),)
