@@ -29,6 +29,7 @@ export { DateRangeFields } from './forms/DateRangeFields';
 export { DateField, TimeField } from './forms/dateTimeFields';
 export { Field } from './forms/Field';
 export { Form, FormSheet, SubmitButton } from './forms/Form';
+export { FormLoader } from './forms/FormLoader';
 export { EmailField, NumberField, PasswordField, PhoneField, TextField } from './forms/textFields';
 export { ReasonSheet } from './forms/ReasonSheet';
 export { useAppForm } from './forms/useAppForm';

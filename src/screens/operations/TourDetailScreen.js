@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useGetTourRunQuery, useListAlertsQuery } from '../../api/generated/endpoints';
 import {
+  Avatar,
   ListCard,
+  ListItem,
   Pill,
   QueryState,
   Row,
@@ -23,6 +26,7 @@ import { TourStepItem } from './TourStepItem';
 
 function TourSummary({ tour }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDateTime, formatDuration } = useFormat();
   const skippedCount = tour.steps.filter((step) => step.state === 'skipped').length;
   return (
@@ -34,8 +38,7 @@ function TourSummary({ tour }) {
         <Text role="heading" variant="display">
           {tour.route_name}
         </Text>
-        <Text color="muted">{tour.site_name}</Text>
-        <Text color="muted">{joinDetails(tour.guard_name, formatDateTime(tour.started_at))}</Text>
+        <Text color="muted">{joinDetails(tour.site_name, formatDateTime(tour.started_at))}</Text>
       </Stack>
       <Row>
         <StatTile
@@ -55,6 +58,14 @@ function TourSummary({ tour }) {
           />
         )}
       </Row>
+      <ListCard>
+        <ListItem
+          leading={<Avatar name={tour.guard_name} />}
+          title={tour.guard_name}
+          subtitle={t('common.callOrMessage')}
+          onPress={() => navigation.navigate('StaffDetail', { userId: tour.guard_id })}
+        />
+      </ListCard>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetShiftQuery } from '../../../api/generated/endpoints';
-import { QueryState, Screen } from '../../../components';
+import { FormLoader } from '../../../components';
 
 import { ShiftEditor } from './ShiftEditor';
 
@@ -10,20 +10,12 @@ export function ShiftFormScreen({ route }) {
   const { t } = useTranslation();
   const { shiftId, initialValues } = route.params ?? {};
   const query = useGetShiftQuery({ shiftId }, { skip: !shiftId });
+  const reloadShift = () => query.refetch().unwrap();
 
-  if (shiftId && !query.currentData) {
-    return (
-      <Screen title={t('schedule.form.editTitle')}>
-        <QueryState query={{ ...query, data: undefined }} />
-      </Screen>
-    );
-  }
+  if (!shiftId) return <ShiftEditor initialValues={initialValues} />;
   return (
-    <ShiftEditor
-      key={shiftId}
-      shift={query.currentData}
-      initialValues={initialValues}
-      reloadShift={() => query.refetch().unwrap()}
-    />
+    <FormLoader title={t('schedule.form.editTitle')} query={{ ...query, data: query.currentData }}>
+      {(shift) => <ShiftEditor key={shiftId} shift={shift} reloadShift={reloadShift} />}
+    </FormLoader>
   );
 }

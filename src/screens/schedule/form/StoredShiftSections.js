@@ -23,7 +23,7 @@ export function StoredShiftSections({ shift, guard, form, onResult, children }) 
             <ListItem
               leading={<Avatar name={guard.full_name} />}
               title={guard.full_name}
-              subtitle={t('schedule.form.contactGuard')}
+              subtitle={t('common.callOrMessage')}
               onPress={() => navigation.navigate('StaffDetail', { userId: guard.id })}
             />
           )}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetCheckpointQuery, useGetSiteQuery } from '../../../api/generated/endpoints';
-import { Form, Screen, SubmitButton, TextField } from '../../../components';
+import { Form, FormLoader, Screen, SubmitButton, TextField } from '../../../components';
 import { combineQueries } from '../combineQueries';
-import { FormLoader } from '../FormLoader';
 import { LocationField } from '../LocationField';
 
 import { useCheckpointForm } from './useCheckpointForm';

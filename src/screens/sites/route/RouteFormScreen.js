@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetRouteQuery, useGetSiteQuery } from '../../../api/generated/endpoints';
-import { Button, Form, NumberField, Screen, SubmitButton, TextField } from '../../../components';
+import {
+  Button,
+  Form,
+  FormLoader,
+  NumberField,
+  Screen,
+  SubmitButton,
+  TextField,
+} from '../../../components';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { combineQueries } from '../combineQueries';
-import { FormLoader } from '../FormLoader';
 
 import { CheckpointOrderField } from './CheckpointOrderField';
 import { useRouteForm } from './useRouteForm';

@@ -4,6 +4,7 @@ import { useGetSiteQuery } from '../../../api/generated/endpoints';
 import {
   Avatar,
   Form,
+  FormLoader,
   NumberField,
   Screen,
   SelectField,
@@ -12,7 +13,6 @@ import {
 } from '../../../components';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { combineQueries } from '../combineQueries';
-import { FormLoader } from '../FormLoader';
 import { LocationField } from '../LocationField';
 
 import { LicenceTypesField } from './LicenceTypesField';

@@ -1,4 +1,5 @@
-import { QueryState, Screen } from '../../components';
+import { Screen } from '../screen/Screen';
+import { QueryState } from '../states/QueryState';
 
 /** Renders `children(data)` once a form's initial values have arrived, and a frame until then. */
 export function FormLoader({ title, query, children }) {
