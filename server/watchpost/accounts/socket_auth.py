@@ -23,10 +23,10 @@ from watchpost.core.error_handlers import convert_exception
 from watchpost.core.errors import AuthenticationError
 from watchpost.core.events import get_socket_server, get_user_room
 from watchpost.core.schemas import ErrorOut
+from watchpost.core.tasks import yield_to_other_requests
 from watchpost.core.validation import validate_payload
 
 _ACCESS_CHECK_BATCH_SIZE = 500
-_ACCESS_CHECK_PAUSE_SECONDS = 0.001
 
 
 @dataclass(frozen=True)
@@ -68,7 +68,7 @@ def disconnect_unauthorized_sockets() -> None:
     open_sockets = list(get_open_sockets().items())
     for index in range(0, len(open_sockets), _ACCESS_CHECK_BATCH_SIZE):
         _disconnect_if_unauthorized(dict(open_sockets[index : index + _ACCESS_CHECK_BATCH_SIZE]))
-        get_socket_server().sleep(_ACCESS_CHECK_PAUSE_SECONDS)
+        yield_to_other_requests()
 
 
 def _disconnect_if_unauthorized(open_sockets: dict[str, OpenSocket]) -> None:

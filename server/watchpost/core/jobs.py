@@ -13,6 +13,7 @@ from sqlalchemy import Select
 from watchpost.core.clock import get_current_time
 from watchpost.core.database import cross_company_transaction, get_session, write_transaction
 from watchpost.core.discovery import import_domain_modules
+from watchpost.core.tasks import yield_to_other_requests
 
 DEADLINE_INTERVAL_SECONDS = 2
 _STALL_TIMEOUT_SECONDS = 30
@@ -90,3 +91,4 @@ def process_due_rows(statement: Select[UUID, UUID], process_row: Callable[[UUID]
                 process_row(row_id)
         except Exception:
             logger.exception("Job step failed for id=%s", row_id)
+        yield_to_other_requests()

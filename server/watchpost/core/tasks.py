@@ -1,4 +1,5 @@
 import logging
+import time
 from collections.abc import Callable
 from typing import TypeVar
 
@@ -8,6 +9,9 @@ from flask import current_app
 from watchpost.core.dependencies import get_dependencies
 
 Result = TypeVar("Result")
+
+# With zero, gevent resumes up to 50 times before it polls the sockets.
+_YIELD_SECONDS = 1e-6
 
 logger = logging.getLogger(__name__)
 
@@ -32,3 +36,8 @@ def run_in_thread(task: Callable[[], Result]) -> Result:
     `task` has no application context. Call this outside a transaction.
     """
     return gevent.get_hub().threadpool.apply(task)
+
+
+def yield_to_other_requests() -> None:
+    """Call it between the transactions of a long loop, since SQLite never yields to gevent."""
+    time.sleep(_YIELD_SECONDS)

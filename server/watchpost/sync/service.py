@@ -19,6 +19,7 @@ from watchpost.core.events import emit_after_commit
 from watchpost.core.field_items import FieldItem, ResultCode
 from watchpost.core.rows import add_row, list_rows
 from watchpost.core.schemas import InputSchema
+from watchpost.core.tasks import yield_to_other_requests
 from watchpost.core.validation import validate_payload
 from watchpost.sync.item_types import get_item_type
 from watchpost.sync.models import ReviewStatus, SyncReceipt
@@ -44,7 +45,12 @@ class IdConflictError(RuleError):
 
 def apply_batch(actor: Actor, batch: SyncBatch) -> list[SyncResult]:
     clock_offset = get_current_time() - batch.sent_at
-    return [_apply_item(actor, item, clock_offset) for item in batch.items]
+    results: list[SyncResult] = []
+    for item in batch.items:
+        if results:
+            yield_to_other_requests()
+        results.append(_apply_item(actor, item, clock_offset))
+    return results
 
 
 def apply_receipt(receipt: SyncReceipt) -> str | None:
