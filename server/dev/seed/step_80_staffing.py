@@ -18,6 +18,7 @@ from watchpost.staffing.models import (
     RequestStatus,
     ShiftRequest,
 )
+from watchpost.staffing.roster_queries import Roster
 
 _RELIEF_GUARDS = {"noah": "Noah Lindqvist", "zehra": "Zehra Mansour"}
 _FIRST_AID_KEYS = ("priya", "amara", "elif", "tomas", "greta", "nina", "zehra")
@@ -92,8 +93,15 @@ def _add_requests(sample: Sample) -> None:
     offer.colleague_id = sample.users["zehra"].id
     swap = build_request(RequestKind.SWAP, "amara", 1, 95)
     swap.status, swap.colleague_id = RequestStatus.AWAITING_COLLEAGUE, sample.users["jonas"].id
-    swap.swap_shift_id = _list_upcoming_shifts(sample, "jonas")[3].id
+    swap.swap_shift_id = _find_swap_shift(sample, get_row(Shift, swap.shift_id)).id
     add_rows([call_off, offer, swap])
+
+
+def _find_swap_shift(sample: Sample, shift: Shift) -> Shift:
+    """Prefers a shift of Jonas that can be exchanged for `shift` without a finding."""
+    candidates = _list_upcoming_shifts(sample, "jonas")[1:]
+    roster = Roster([sample.users[key].id for key in ("amara", "jonas")], [shift, *candidates])
+    return next((other for other in candidates if roster.can_swap(shift, other)), candidates[0])
 
 
 def _list_upcoming_shifts(sample: Sample, guard_key: str) -> list[Shift]:

@@ -18,6 +18,15 @@ def test_ranking_orders_by_findings_then_site_then_hours(company):
     assert [replacement["full_name"] for replacement in replacements] == names
 
 
+def test_ranking_puts_an_invited_guard_after_one_who_has_joined(company):
+    company.admin.create_row("/users", role="guard", full_name="Invited", email="new@example.com")
+    company.create_guard("Joined")
+
+    replacements = list_replacements(company, add_shift(company, "2027-01-13 08:00", "16:00"))
+
+    assert [replacement["full_name"] for replacement in replacements] == ["Joined", "Invited"]
+
+
 def test_ranking_gives_the_reason_against_a_guard(company):
     add_shift(company, "2027-01-12 22:00", "02:00", guard_id=company.create_guard().id)
 

@@ -145,6 +145,7 @@ class Replacement(OutputSchema):
     guard_id: UUID
     full_name: str
     phone: str | None
+    has_joined: bool = Field(description="False until the guard's first sign-in")
     has_conflict: bool
     findings: list[FindingOut]
     weekly_minutes: int = Field(description="Planned in the shift's week, without the shift")

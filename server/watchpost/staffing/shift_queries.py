@@ -103,6 +103,7 @@ def rank_replacements(shift: Shift) -> ReplacementRanking:
             guard_id=guard.id,
             full_name=guard.full_name,
             phone=guard.phone,
+            has_joined=guard.joined_at is not None,
             has_conflict=find_conflict(calendar, slot, roster.rules) is not None,
             findings=roster.list_findings(guard, shift),
             weekly_minutes=get_planned_time(calendar, week) // timedelta(minutes=1),
@@ -120,10 +121,11 @@ def rank_replacements(shift: Shift) -> ReplacementRanking:
     )
 
 
-def _get_rank(replacement: Replacement) -> tuple[bool, int, bool, int, str]:
+def _get_rank(replacement: Replacement) -> tuple[bool, int, bool, bool, int, str]:
     return (
         replacement.has_conflict,
         len(replacement.findings),
+        not replacement.has_joined,
         replacement.site_shift_count == 0,
         replacement.weekly_minutes,
         replacement.full_name,

@@ -16,7 +16,14 @@ export function ReplacementCard({ replacement, ranking, onCall, onAssign }) {
 
   return (
     <Card>
-      <CardHeading leading={<Avatar name={name} />} title={name} subtitle={planned} />
+      <CardHeading
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={planned}
+        trailing={
+          !replacement.has_joined && <Pill tone="warning" label={t('staff.statuses.invited')} />
+        }
+      />
       {merits.length > 0 && (
         <Row wrap gap="xs">
           {merits.map((merit) => (

@@ -62,6 +62,7 @@ function RequestButtons({ request }) {
             flex
             size="small"
             variant={PRIMARY_ACTIONS.includes(action) ? 'primary' : 'secondary'}
+            icon={PRIMARY_ACTIONS.includes(action) ? 'checkmark' : undefined}
             label={t(`staffing.requests.actions.${action}`)}
             onPress={handlers[action]}
           />
