@@ -51,6 +51,13 @@ describe('the Schedule tab', () => {
     expect(await screen.findByLabelText(`Site: ${site.name}`)).toBeOnTheScreen();
   });
 
+  it('offers a copy once the week is filled and published', async () => {
+    await addShift(getShiftTimes(0, '08:00', '16:00'));
+    await openRoute('Schedule');
+
+    expect(await screen.findByRole('button', { name: 'Copy week' })).toBeOnTheScreen();
+  });
+
   it('publishes the drafts of the week', async () => {
     await addShift({ status: 'draft', ...getShiftTimes(0, '08:00', '16:00') });
     await openRoute('Schedule');

@@ -114,3 +114,15 @@ it('leads to the review queue when a period has an unresolved entry', async () =
 
   expect(await screen.findByLabelText('Accept entry of Jonas Weber')).toBeOnTheScreen();
 });
+
+it('leads from an empty part of the review queue to one with work', async () => {
+  await renderApp({
+    account: company.admin,
+    route: 'ReviewQueue',
+    params: { segment: 'rejected' },
+  });
+
+  await pressControl('Next: Flagged');
+
+  expect(await screen.findByLabelText('Accept entry of Jonas Weber')).toBeOnTheScreen();
+});

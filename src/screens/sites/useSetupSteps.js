@@ -17,6 +17,13 @@ function hasFinishedSetup(shifts) {
   return Boolean(shifts.next_cursor) || shifts.items.some((shift) => shift.status !== 'draft');
 }
 
+/** Drafts are published on the Schedule tab. */
+function getShiftTarget(shifts, site) {
+  return shifts.items.length > 0
+    ? ['Schedule']
+    : ['ShiftForm', { initialValues: { site_id: site.id } }];
+}
+
 /** The steps to a company's first published shift, or null while loading and afterwards. */
 export function useSetupSteps() {
   const { data: shifts } = useListShiftsQuery({ limit: MAX_DRAFT_COUNT });
@@ -58,7 +65,7 @@ export function useSetupSteps() {
     {
       name: 'shift',
       isDone: false,
-      target: site && ['ShiftForm', { initialValues: { site_id: site.id } }],
+      target: site && getShiftTarget(shifts, site),
     },
   ];
 }

@@ -16,12 +16,13 @@ import { useReviewQueue } from './useReviewQueue';
 
 export function ReviewQueueScreen({ route }) {
   const { t } = useTranslation();
-  const { segments, segment, setSegment, query, items, canDecide } = useReviewQueue(
+  const { segments, segment, nextSegment, setSegment, query, items, canDecide } = useReviewQueue(
     route.params?.segment,
   );
+  const getSegmentLabel = (name) => t(`timesheets.review.segments.${name}.label`);
   const segmentOptions = segments.map(({ name, count }) => ({
     value: name,
-    label: joinDetails(t(`timesheets.review.segments.${name}.label`), count),
+    label: joinDetails(getSegmentLabel(name), count),
   }));
 
   // The key keeps a recycled row from showing the busy state of another item.
@@ -65,8 +66,16 @@ export function ReviewQueueScreen({ route }) {
               <EmptyState
                 icon="checkmark-done-outline"
                 tone="success"
-                title={t('timesheets.review.emptyTitle')}
+                title={
+                  nextSegment
+                    ? t('timesheets.review.segmentDone')
+                    : t('timesheets.review.emptyTitle')
+                }
                 message={t(`timesheets.review.segments.${segment}.empty`)}
+                actionLabel={
+                  nextSegment && t('timesheets.review.next', { name: getSegmentLabel(nextSegment) })
+                }
+                onAction={nextSegment && (() => setSegment(nextSegment))}
               />
             }
             onRefresh={query.refetch}

@@ -49,6 +49,7 @@ export function useReviewQueue(initialSegment) {
   return {
     segments,
     segment,
+    nextSegment: segments.find(({ name, count }) => name !== segment && count > 0)?.name,
     setSegment,
     query: { ...query, data },
     items: segment === 'rejected' ? groupByUser(items) : items,
