@@ -210,3 +210,11 @@ def test_list_runs_no_query_per_request(app, company, admin, offer):
         add_swap(company, company.create_guard(), company.create_guard())
 
     assert count_queries() == single_request_count
+
+
+def test_guard_does_not_see_draft_through_request(admin, guard, shift):
+    add_request(guard, "call_off", shift)
+
+    admin.update_row(f"/shifts/{shift['id']}", status="draft")
+
+    assert guard.list_rows("/shift-requests") == []

@@ -49,7 +49,12 @@ def select_visible_requests(actor: Actor) -> Select[ShiftRequest]:
     statement = select(ShiftRequest)
     if actor.is_planner:
         return statement
-    return statement.where(
+    # A request shows its shifts as they are now, and guards never see drafts.
+    drafts = select(_RequestedShift.id).where(
+        _RequestedShift.id.in_([ShiftRequest.shift_id, ShiftRequest.swap_shift_id]),
+        _RequestedShift.status == ShiftStatus.DRAFT,
+    )
+    return statement.where(~drafts.exists()).where(
         (ShiftRequest.guard_id == actor.id)
         | (ShiftRequest.colleague_id == actor.id)
         | ShiftRequest.id.in_(_list_eligible_offer_ids(actor.id))
