@@ -141,6 +141,16 @@ def test_magic_link_allows_new_password_without_current_one(app, anonymous, guar
     assert log_in(anonymous, guard.email, "a new password").status_code == 200
 
 
+def test_new_password_needs_current_one_an_hour_after_magic_link(app, anonymous, guard, clock):
+    response = anonymous.post("/auth/magic-link/verify", code=request_code(anonymous, guard))
+    device = ApiClient(app, get_body(response)["access_token"])
+    clock.advance(hours=1)
+
+    response = device.put("/me/password", password="a new password")
+
+    assert get_error(response) == (422, "wrong_password")
+
+
 def test_password_change_revokes_only_other_devices(app, anonymous, guard):
     other_device = ApiClient(app, get_body(log_in(anonymous, guard.email))["access_token"])
 

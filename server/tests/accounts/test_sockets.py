@@ -45,6 +45,15 @@ def test_deactivated_guard_receives_no_further_event(company, admin, guard):
     assert socket.queue == []
 
 
+def test_user_of_archived_client_receives_no_further_event(company, admin):
+    company.create_shift()
+    socket = company.client_user.connect_socket()
+
+    admin.delete(f"/clients/{company.client['id']}")
+
+    assert socket.queue == []
+
+
 def test_expired_token_closes_socket(guard, run_jobs, monkeypatch):
     socket = guard.connect_socket()
     expiry_time = time.time() + 15 * 60

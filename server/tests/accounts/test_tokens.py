@@ -73,3 +73,11 @@ def test_access_token_expires_after_fifteen_minutes(guard, monkeypatch):
     monkeypatch.setattr(time, "time", lambda: expiry_time)
 
     assert get_error(guard.get("/me")) == (401, "invalid_token")
+
+
+def test_reactivation_does_not_restore_tokens(admin, guard):
+    admin.update_row(f"/users/{guard.id}", active=False)
+
+    admin.update_row(f"/users/{guard.id}", active=True)
+
+    assert guard.get("/me").status_code == 401

@@ -139,6 +139,14 @@ def test_deactivation_unassigns_future_shifts(company, admin, guard):
     assert admin.get_row(f"/shifts/{shift['id']}")["guard_id"] is None
 
 
+def test_new_role_unassigns_future_shifts(company, admin, guard):
+    shift = company.create_shift(start_at=START_TIME + timedelta(days=1))
+
+    admin.update_row(f"/users/{guard.id}", role="supervisor")
+
+    assert admin.get_row(f"/shifts/{shift['id']}")["guard_id"] is None
+
+
 def test_deactivation_impact_names_shifts_open_entry_and_last_sync(company, admin, guard):
     company.create_shift(start_at=START_TIME + timedelta(days=1))
     guard.apply_item("check_in", shift_id=company.shift["id"])

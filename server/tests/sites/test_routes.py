@@ -3,8 +3,10 @@ from uuid import UUID
 
 import pytest
 
-from tests.support.http import get_error, run_concurrently
+from tests.support.http import get_error
+from tests.support.races import run_interleaved
 from watchpost.core.rows import get_row
+from watchpost.sites import route_service
 from watchpost.sites.models import RouteRevision
 
 
@@ -67,15 +69,14 @@ def test_revision_drops_deactivated_checkpoint_and_resulting_repeat(company, adm
     assert list_revision_checkpoint_ids(company, revised_route) == [gate["id"], fence["id"]]
 
 
-def test_concurrent_deletion_leaves_no_route_with_missing_checkpoint(company, admin):
-    for checkpoint in [company.create_checkpoint() for _ in range(10)]:
-        body = {"site_id": company.site["id"], "name": "Round", "max_gap_min": 5}
-        run_concurrently(
-            [
-                partial(admin.post, "/routes", checkpoint_ids=[checkpoint["id"]], **body),
-                partial(admin.delete, f"/checkpoints/{checkpoint['id']}"),
-            ]
-        )
+def test_checkpoint_deleted_during_route_creation_is_deactivated(company, admin):
+    checkpoint = company.create_checkpoint()
+    path = f"/checkpoints/{checkpoint['id']}"
 
-    used_ids = {route["checkpoint_ids"][0] for route in admin.list_rows("/routes")}
-    assert used_ids <= {checkpoint["id"] for checkpoint in admin.list_rows("/checkpoints")}
+    run_interleaved(
+        partial(company.create_route, [checkpoint]),
+        partial(admin.delete, path),
+        before=route_service._add_revision,
+    )
+
+    assert admin.get_row(path)["active"] is False

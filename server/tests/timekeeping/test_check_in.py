@@ -76,6 +76,15 @@ def test_check_in_flags_clock_skew(company, guard):
     assert get_entry(guard, item["id"])["flags"] == ["clock_skew"]
 
 
+@pytest.mark.parametrize(("second_count", "expected_flags"), [(120, []), (121, ["clock_skew"])])
+def test_clock_skew_starts_above_two_minutes(company, guard, second_count, expected_flags):
+    item = guard.build_item("check_in", shift_id=company.shift["id"], **SITE_POSITION)
+
+    guard.sync_items(item, sent_at=START_TIME + timedelta(seconds=second_count))
+
+    assert get_entry(guard, item["id"])["flags"] == expected_flags
+
+
 def test_queued_check_in_keeps_device_time(company, guard, clock):
     item = guard.build_item("check_in", shift_id=company.shift["id"], **SITE_POSITION)
     clock.advance(hours=1)
@@ -130,8 +139,9 @@ def test_check_in_to_other_guards_shift_is_not_found(company):
         {"end_at": START_TIME + timedelta(hours=6)},
         {"guard_id": None},
         {"status": "cancelled"},
+        {"status": "draft"},
     ],
-    ids=["moved", "shortened", "unassigned", "cancelled"],
+    ids=["moved", "shortened", "unassigned", "cancelled", "unpublished"],
 )
 def test_offline_check_in_to_changed_shift_is_flagged(company, admin, guard, clock, changes):
     item = guard.build_item("check_in", shift_id=company.shift["id"], **SITE_POSITION)

@@ -1,10 +1,11 @@
-from concurrent.futures import ThreadPoolExecutor, wait
+from functools import partial
 
 import pytest
 
 from tests.support.clock import parse_local_time
 from tests.support.field import get_result_code
 from tests.support.leave import decide_leave, request_leave
+from tests.support.races import run_interleaved
 from tests.support.scheduling import add_shift
 from tests.support.timesheets import (
     LAST_WEEK,
@@ -31,24 +32,13 @@ def worked_week(company, admin, guard):
     work_shift(company, "2027-01-10 22:00", "06:00")
 
 
-@pytest.fixture
-def run_during_approval(admin, monkeypatch):
-    """Returns a function that calls `send_item` after an approval has read its entries."""
-
-    def run_item(send_item):
-        add_period, futures = period_service.add_period, []
-
-        def send_item_and_add_period(*arguments):
-            futures.append(executor.submit(send_item))
-            wait(futures, timeout=0.3)
-            return add_period(*arguments)
-
-        monkeypatch.setattr(period_service, "add_period", send_item_and_add_period)
-        with ThreadPoolExecutor() as executor:
-            approve_last_week(admin)
-        return futures[0].result()
-
-    return run_item
+def sync_during_approval(company, item_type, **payload):
+    """Returns the code of an item that arrives after the approval has read its entries."""
+    return run_interleaved(
+        partial(approve_last_week, company.admin),
+        partial(get_result_code, company.guard, item_type, **payload),
+        before=period_service.add_period,
+    )
 
 
 @pytest.mark.usefixtures("worked_week")
@@ -139,19 +129,19 @@ def test_reopened_period_follows_current_settings(company, admin):
     assert get_timesheet(company)["worked_minutes"] == 15.5 * HOUR
 
 
-def test_check_in_during_approval_is_rejected(company, guard, run_during_approval):
+def test_check_in_during_approval_is_rejected(company):
     shift = add_shift(company, "2027-01-05 08:00", "16:00")
     payload = {"shift_id": shift["id"], "occurred_at": shift["start_at"]}
 
-    code = run_during_approval(lambda: get_result_code(guard, "check_in", **payload))
+    code = sync_during_approval(company, "check_in", **payload)
 
     assert code == "period_locked"
 
 
-def test_check_out_during_approval_is_rejected(company, guard, run_during_approval):
+def test_check_out_during_approval_is_rejected(company):
     entry_id = open_entry(company, "2027-01-03 15:00", "23:00")
     payload = {"time_entry_id": entry_id, "occurred_at": parse_local_time("2027-01-04 00:30")}
 
-    code = run_during_approval(lambda: get_result_code(guard, "check_out", **payload))
+    code = sync_during_approval(company, "check_out", **payload)
 
     assert code == "period_locked"

@@ -113,6 +113,21 @@ def test_replaced_qr_code_is_unknown_afterwards(company, admin, guard, tour_id):
     assert scan_checkpoint(guard, tour_id, company.checkpoints[0])["code"] == "unknown_tag"
 
 
+@pytest.mark.parametrize(("minute_count", "expected_code"), [(1, None), (3, "unknown_tag")])
+def test_replaced_nfc_tag_is_valid_only_before_replacement(
+    company, admin, guard, clock, tour_id, minute_count, expected_code
+):
+    checkpoint, scanned_at = company.checkpoints[0], START_TIME + timedelta(minutes=minute_count)
+    clock.advance(minutes=2)
+    admin.update_row(f"/checkpoints/{checkpoint['id']}", nfc_uid="04FFFFFFFFFFFF")
+    clock.advance(minutes=2)
+
+    old_tag = {"method": "nfc", "tag_value": checkpoint["nfc_uid"]}
+    result = scan_checkpoint(guard, tour_id, checkpoint, occurred_at=scanned_at, **old_tag)
+
+    assert result["code"] == expected_code
+
+
 def test_scan_after_end_is_rejected(company, guard, tour_id):
     guard.apply_item("tour_end", tour_run_id=tour_id)
 
