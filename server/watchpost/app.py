@@ -21,7 +21,7 @@ from watchpost.core.database import db, init_database
 from watchpost.core.dependencies import Dependencies
 from watchpost.core.discovery import import_domain_modules
 from watchpost.core.error_handlers import register_error_handlers
-from watchpost.core.http import JsonProvider, add_security_headers
+from watchpost.core.http import JsonProvider, add_security_headers, yield_after_response
 from watchpost.core.jobs import JobRunner
 from watchpost.core.openapi import configure_openapi
 from watchpost.core.rate_limits import limiter
@@ -56,6 +56,7 @@ def create_app(dependencies: Dependencies) -> APIFlask:
     )
     register_request_log(app)
     app.after_request(add_security_headers)
+    app.after_request(yield_after_response)
     init_database(app, config.sqlalchemy_url)
     Migrate(app, db, directory=str(_MIGRATIONS_DIRECTORY), render_as_batch=True)
     Babel(app, locale_selector=select_language)

@@ -37,3 +37,11 @@ def test_request_is_served_between_the_rows_of_a_job(app, company, admin):
             process_due_rows(select(Checkpoint.company_id, Checkpoint.id), lambda _row_id: None)
 
     assert is_request_served_during(run_job, admin)
+
+
+def test_request_is_served_between_the_requests_of_one_connection(admin, guard):
+    def send_requests():
+        for _ in range(3):
+            guard.get("/me").close()
+
+    assert is_request_served_during(send_requests, admin)

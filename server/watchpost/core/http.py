@@ -8,6 +8,7 @@ from flask.json.provider import DefaultJSONProvider
 from pydantic import BaseModel
 
 from watchpost.core.schemas import Page
+from watchpost.core.tasks import yield_to_other_requests
 
 View = Callable[..., Any]
 
@@ -41,6 +42,12 @@ def add_security_headers(response: Response) -> Response:
     # Responses are personal, and must not outlive a sign-out in a browser or proxy cache.
     response.headers.setdefault("Cache-Control", "no-store")
     response.headers["X-Content-Type-Options"] = "nosniff"
+    return response
+
+
+def yield_after_response(response: Response) -> Response:
+    """Keeps a connection whose next request is already waiting from starving all the others."""
+    response.call_on_close(yield_to_other_requests)
     return response
 
 

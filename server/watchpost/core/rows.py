@@ -43,7 +43,8 @@ def get_row(model: type[Model], row_id: UUID, within: Select[Model] | None = Non
 
 def lock_row(model: type[Model], row_id: UUID) -> Model:
     """Reloads the row and, on PostgreSQL, blocks its other writers until the commit."""
-    return require_row(find_unique_row(_select_locked_row(model), id=row_id), model, row_id)
+    row: Model | None = find_unique_row(_select_locked_row(model), id=row_id)
+    return require_row(row, model, row_id)
 
 
 def require_row(row: Value | None, model: type[Base], row_id: UUID) -> Value:

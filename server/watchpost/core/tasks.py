@@ -39,5 +39,5 @@ def run_in_thread(task: Callable[[], Result]) -> Result:
 
 
 def yield_to_other_requests() -> None:
-    """Call it between the transactions of a long loop, since SQLite never yields to gevent."""
+    """SQLite never yields to gevent, so a long loop calls this between its transactions."""
     time.sleep(_YIELD_SECONDS)
