@@ -1,5 +1,5 @@
-import { createEmail, expect, test } from '../support';
-import { chooseFile, getButton } from '../support/imports';
+import { createEmail, expect, getButton, test } from '../support';
+import { chooseFile } from '../support/imports';
 
 const SOLVER_TIMEOUT_MS = 20_000;
 

@@ -1,29 +1,20 @@
-import { captureScreen, expect, test } from '../support';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-async function openMoreLink(page, name) {
-  await page.getByRole('tab', { name: /More/ }).click();
-  await pressButton(page, name);
-}
+import { captureScreen, expect, getButton, openFromMore, test } from '../support';
 
 test('sign-in', async ({ openPhone }) => {
   const { page } = await openPhone();
   await page.getByLabel('E-mail', { exact: true }).fill('jonas@example.com');
   await page.getByLabel('Password').fill('wrong password');
-  await pressButton(page, /^Sign in$/);
+  await getButton(page, /^Sign in$/).click();
   await expect(page.getByText("That e-mail and password don't match.")).toBeVisible();
   await captureScreen(page, 'auth/sign-in', { isMainScreen: true });
 
-  await pressButton(page, 'E-mail me a sign-in link');
+  await getButton(page, 'E-mail me a sign-in link').click();
   await expect(page.getByText('Check your e-mail')).toBeVisible();
   await captureScreen(page, 'auth/sign-in-code');
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Enter an invitation code');
-  await pressButton(page, 'Accept invitation');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Enter an invitation code').click();
+  await getButton(page, 'Accept invitation').click();
   await captureScreen(page, 'auth/accept-invite-errors');
 });
 
@@ -46,7 +37,7 @@ test('company setup', async ({ openPhone, server }) => {
   await page.getByLabel('Company name').fill('Nordwacht Security');
   await captureScreen(page, 'company/setup');
 
-  await pressButton(page, /^Time zone/);
+  await getButton(page, /^Time zone/).click();
   await page.getByRole('searchbox').fill('spain');
   await expect(page.getByText('Madrid', { exact: true })).toBeVisible();
   await captureScreen(page, 'company/time-zone');
@@ -57,51 +48,51 @@ test('company settings', async ({ openPhone }) => {
   await page.getByRole('tab', { name: /More/ }).click();
   await captureScreen(page, 'settings/more-admin', { isMainScreen: true });
 
-  await pressButton(page, 'Company settings');
+  await getButton(page, 'Company settings').click();
   await page.getByLabel('Company name').fill('Nordlicht Security GmbH');
   await captureScreen(page, 'company/settings');
 
   await page.getByText('Approve taken shifts').scrollIntoViewIfNeeded();
   await captureScreen(page, 'company/settings-planning');
 
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await captureScreen(page, 'company/discard-prompt');
 });
 
 test('staff', async ({ openPhone }) => {
   const { page } = await openPhone('admin');
-  await openMoreLink(page, 'Staff');
+  await openFromMore(page, 'Staff');
   await expect(page.getByText('Felix Hartmann')).toBeVisible();
   await captureScreen(page, 'staff/list', { isMainScreen: true });
 
-  await pressButton(page, 'Invite someone');
+  await getButton(page, 'Invite someone').click();
   await captureScreen(page, 'staff/invite');
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').click();
 
-  await pressButton(page, 'Felix Hartmann');
-  await pressButton(page, 'Resend invitation');
+  await getButton(page, 'Felix Hartmann').click();
+  await getButton(page, 'Resend invitation').click();
   await expect(page.getByText('Invitation sent to felix@example.com')).toBeVisible();
   await captureScreen(page, 'staff/invited');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
-  await pressButton(page, 'Amara Okafor');
-  await pressButton(page, 'Edit details');
+  await getButton(page, 'Amara Okafor').click();
+  await getButton(page, 'Edit details').click();
   await captureScreen(page, 'staff/edit');
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').click();
   await captureScreen(page, 'staff/detail');
 
-  await pressButton(page, 'Deactivate account');
+  await getButton(page, 'Deactivate account').click();
   await expect(page.getByText('Deactivate Amara Okafor?')).toBeVisible();
   await captureScreen(page, 'staff/deactivate');
 });
 
 test('deletion requests', async ({ openPhone }) => {
   const { page } = await openPhone('admin');
-  await openMoreLink(page, 'Deletion requests');
+  await openFromMore(page, 'Deletion requests');
   await expect(page.getByText('Viktor Lang')).toBeVisible();
   await captureScreen(page, 'staff/deletion-requests');
 
-  await pressButton(page, 'Viktor Lang');
+  await getButton(page, 'Viktor Lang').click();
   await captureScreen(page, 'staff/delete-user');
 });
 
@@ -110,18 +101,18 @@ test('settings', async ({ openPhone }) => {
   await page.getByRole('tab', { name: /More/ }).click();
   await captureScreen(page, 'settings/more-guard');
 
-  await pressButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
   await captureScreen(page, 'settings/settings', { isMainScreen: true });
 
-  await pressButton(page, 'Change password');
+  await getButton(page, 'Change password').click();
   await captureScreen(page, 'settings/password');
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').click();
 
-  await pressButton(page, 'Privacy');
+  await getButton(page, 'Privacy').click();
   await captureScreen(page, 'settings/privacy');
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
-  await pressButton(page, 'Delete my account');
+  await getButton(page, 'Delete my account').click();
   await expect(page.getByText('What stays')).toBeVisible();
   await captureScreen(page, 'settings/delete-account');
 });

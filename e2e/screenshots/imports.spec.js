@@ -1,11 +1,10 @@
-import { captureScreen, createEmail, expect, test } from '../support';
-import { chooseFile, getButton } from '../support/imports';
+import { captureScreen, createEmail, expect, getButton, openFromMore, test } from '../support';
+import { chooseFile } from '../support/imports';
 
 const ANOTHER_FILE = 'Choose another file';
 
 async function openImport(page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, 'Import and export').click();
+  await openFromMore(page, 'Import and export');
 }
 
 test('a staff import', async ({ openPhone, company }) => {

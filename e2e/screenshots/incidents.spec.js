@@ -1,10 +1,6 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, getButton, test } from '../support';
 
 const FENCE_POSITION = { lat: 53.53558, lng: 9.97105, accuracy_m: 6, mock_location: false };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name }).last();
-}
 
 async function openIncidents(openPhone, account, settings) {
   const phone = await openPhone(account, settings);

@@ -1,9 +1,8 @@
-import { captureScreen, confirmPicker, expect, test } from '../support';
+import { captureScreen, confirmPicker, expect, openFromMore, test } from '../support';
 
 test('approvals', async ({ openPhone }) => {
   const { page } = await openPhone('admin');
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Leave' }).click();
+  await openFromMore(page, 'Leave');
   await expect(page.getByText('Family visit')).toBeVisible();
   await captureScreen(page, 'leave/approvals', { isMainScreen: true });
 

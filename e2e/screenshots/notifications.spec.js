@@ -1,11 +1,6 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, openFromMore, test } from '../support';
 
 const HOUR_MS = 3_600_000;
-
-async function openFromMore(page, name) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name }).last().click();
-}
 
 test('inbox and preferences', async ({ company, openPhone, server }) => {
   const guard = await company.addUser('guard', 'Jonas Weber');

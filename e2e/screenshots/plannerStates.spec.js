@@ -1,4 +1,4 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, getButton, openFromMore, test } from '../support';
 
 const TAB_NAMES = ['Live ops', 'Schedule', 'Incidents'];
 const LINK_NAMES = [
@@ -19,46 +19,65 @@ const SERVER_ERROR = {
   headers: { 'Access-Control-Allow-Origin': '*' },
   json: { code: 'internal_error', message: 'Something went wrong on our side.' },
 };
-const STATES = [
-  { state: 'loading', handleRequest: () => {} },
-  { state: 'error', handleRequest: (route) => route.fulfill(SERVER_ERROR), hasRetry: true },
-  { state: 'offline', handleRequest: (route) => route.abort(), hasRetry: true },
-];
 
-/** Opens each of an admin's lists in turn, and calls `onScreen` with its file name. */
-async function visitScreens(page, onScreen) {
-  const getFileName = (name) => name.toLowerCase().replaceAll(' ', '-');
+const getSkeleton = (page) => page.getByRole('progressbar', { name: 'Loading' }).last();
+
+/** Opens each of an admin's lists in turn, and captures it once `waitForState` has resolved. */
+async function captureLists(page, stateName, waitForState) {
+  async function captureList(name) {
+    await waitForState();
+    await captureScreen(page, `states/${name.toLowerCase().replaceAll(' ', '-')}-${stateName}`);
+  }
+
   for (const name of TAB_NAMES) {
     await page.getByRole('tab', { name }).click();
-    await onScreen(getFileName(name));
+    await captureList(name);
   }
-  await page.getByRole('tab', { name: 'More' }).click();
   for (const name of LINK_NAMES) {
-    await page.getByRole('button', { name }).click();
-    await onScreen(getFileName(name));
-    await page.getByRole('button', { name: 'Back' }).click();
+    await openFromMore(page, name);
+    await captureList(name);
+    await getButton(page, 'Back').click();
   }
+}
+
+/** Opens an admin's phone on which `handleRequest` answers every request for a screen's data. */
+async function openInterceptedPhone({ server, openPhone }, handleRequest) {
+  const phone = await openPhone('admin');
+  await phone.page.route(
+    ({ origin, pathname }) => origin === server.url && !SESSION_PATH_PATTERN.test(pathname),
+    handleRequest,
+  );
+  await expect(phone.page.getByRole('tab', { name: 'More' })).toBeVisible();
+  return phone;
 }
 
 test.slow();
 
-for (const { state, handleRequest, hasRetry } of STATES) {
-  test(`An admin's lists: ${state}`, async ({ server, openPhone }) => {
-    const { page } = await openPhone('admin');
-    await page.route(
-      ({ origin, pathname }) => origin === server.url && !SESSION_PATH_PATTERN.test(pathname),
-      handleRequest,
-    );
+test("An admin's lists on the first load", async ({ server, openPhone }) => {
+  const { page } = await openInterceptedPhone({ server, openPhone }, () => {});
 
-    await visitScreens(page, async (fileName) => {
-      if (hasRetry) await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-      await captureScreen(page, `states/${fileName}-${state}`);
-    });
-  });
-}
+  await captureLists(page, 'loading', () => expect(getSkeleton(page)).toBeVisible());
+});
 
-test("An admin's lists: empty", async ({ company, openPhone }) => {
+test("An admin's lists after a server error", async ({ server, openPhone }) => {
+  const { page } = await openInterceptedPhone({ server, openPhone }, (route) =>
+    route.fulfill(SERVER_ERROR),
+  );
+
+  await captureLists(page, 'error', () => expect(getButton(page, 'Retry')).toBeVisible());
+});
+
+test("An admin's lists offline", async ({ server, openPhone }) => {
+  const { page, simulator } = await openInterceptedPhone({ server, openPhone }, (route) =>
+    route.abort(),
+  );
+  await simulator.setOnline(false);
+
+  await captureLists(page, 'offline', () => expect(getButton(page, 'Retry')).toBeVisible());
+});
+
+test("An admin's lists in an empty company", async ({ company, openPhone }) => {
   const { page } = await openPhone(company.admin);
 
-  await visitScreens(page, (fileName) => captureScreen(page, `states/${fileName}-empty`));
+  await captureLists(page, 'empty', () => expect(getSkeleton(page)).toBeHidden());
 });

@@ -1,27 +1,27 @@
 import { captureScreen, expect, test } from '../support';
 import { getCenter, openSchedule, startDrag } from '../support/schedule';
 
-const getButton = (page, name) => page.getByRole('button', { name }).first();
+const getFirstButton = (page, name) => page.getByRole('button', { name }).first();
 
 test('the schedule of the sample company', async ({ openPhone }) => {
   const { page } = await openPhone('admin');
   await openSchedule(page);
-  await expect(getButton(page, /^Jonas W\., /)).toBeAttached();
+  await expect(getFirstButton(page, /^Jonas W\., /)).toBeAttached();
   await captureScreen(page, 'schedule/week', { isMainScreen: true });
 
-  await getButton(page, 'More actions').click();
+  await getFirstButton(page, 'More actions').click();
   await captureScreen(page, 'schedule/menu');
-  await getButton(page, /Unconfirmed changes/).click();
+  await getFirstButton(page, /Unconfirmed changes/).click();
   await captureScreen(page, 'schedule/unconfirmed');
-  await getButton(page, 'Close').dispatchEvent('click');
+  await getFirstButton(page, 'Close').dispatchEvent('click');
 
   await page.getByRole('radio', { name: 'Day', exact: true }).click();
   await captureScreen(page, 'schedule/day', { isMainScreen: true });
-  await getButton(page, 'Filters').click();
+  await getFirstButton(page, 'Filters').click();
   await captureScreen(page, 'schedule/filters');
 
-  await getButton(page, /On duty/).click();
-  await expect(getButton(page, 'Hand over')).toBeAttached();
+  await getFirstButton(page, /On duty/).click();
+  await expect(getFirstButton(page, 'Hand over')).toBeAttached();
   await captureScreen(page, 'schedule/form-started');
 });
 
@@ -36,12 +36,12 @@ test('an empty schedule', async ({ company, openPhone }) => {
   await expect(page.getByText('No shifts this week — drag to add')).toBeVisible();
   await captureScreen(page, 'schedule/empty', { isMainScreen: true });
 
-  await getButton(page, 'New shift').click();
-  await expect(getButton(page, /^Site:/)).toBeVisible();
+  await getFirstButton(page, 'New shift').click();
+  await expect(getFirstButton(page, /^Site:/)).toBeVisible();
   await captureScreen(page, 'schedule/form-new', { isMainScreen: true });
   await page.getByRole('switch', { name: 'Repeat' }).click();
   await page.getByRole('checkbox', { name: 'Wednesday' }).click();
-  await getButton(page, /^Until:/).scrollIntoViewIfNeeded();
+  await getFirstButton(page, /^Until:/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'schedule/form-repeat');
 });
 
@@ -78,17 +78,17 @@ test.describe('a week with conflicts', () => {
   test('drags', async ({ company, openPhone }) => {
     const { page } = await openPhone(company.admin);
     await openSchedule(page);
-    const weekCenter = await getCenter(getButton(page, /^Mia T\., /));
+    const weekCenter = await getCenter(getFirstButton(page, /^Mia T\., /));
     await startDrag(page, weekCenter, { ...weekCenter, x: weekCenter.x + 170 });
     await captureScreen(page, 'schedule/week-drag');
     await page.mouse.up();
     await captureScreen(page, 'schedule/week-dropped');
-    await getButton(page, 'Undo').click();
+    await getFirstButton(page, 'Undo').click();
 
     await page.getByRole('radio', { name: 'Day', exact: true }).click();
     await captureScreen(page, 'schedule/day-leave');
-    const from = await getCenter(getButton(page, /12:00 – 20:00, Open/));
-    const { y } = await getCenter(getButton(page, /08:00 – 16:00/));
+    const from = await getCenter(getFirstButton(page, /12:00 – 20:00, Open/));
+    const { y } = await getCenter(getFirstButton(page, /08:00 – 16:00/));
     await startDrag(page, from, { x: from.x, y });
     await expect(page.getByText("Overlaps Mia's shift, 08:00 – 16:00")).toBeVisible();
     await captureScreen(page, 'schedule/day-conflict');
@@ -97,14 +97,14 @@ test.describe('a week with conflicts', () => {
   test('a copy and a warning', async ({ company, openPhone }) => {
     const { page } = await openPhone(company.admin);
     await openSchedule(page);
-    await getButton(page, 'More actions').click();
-    await getButton(page, /Copy to next week/).click();
+    await getFirstButton(page, 'More actions').click();
+    await getFirstButton(page, /Copy to next week/).click();
     await expect(page.getByText('1 shift needs attention')).toBeVisible();
     await captureScreen(page, 'schedule/bulk-result');
-    await getButton(page, 'Done').click();
+    await getFirstButton(page, 'Done').click();
 
-    await getButton(page, 'Previous week').click();
-    await getButton(page, /Not confirmed/).click();
+    await getFirstButton(page, 'Previous week').click();
+    await getFirstButton(page, /Not confirmed/).click();
     await page.getByText(/would rest only 8 h/).scrollIntoViewIfNeeded();
     await captureScreen(page, 'schedule/form-warning', { isMainScreen: true });
     await page.getByText('Changed: start').scrollIntoViewIfNeeded();

@@ -1,12 +1,7 @@
-import { captureScreen, expect, test } from '../support';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name }).last();
-}
+import { captureScreen, expect, getButton, openFromMore, test } from '../support';
 
 async function openClients(page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, 'Clients and sites').click();
+  await openFromMore(page, 'Clients and sites');
 }
 
 async function openSite(page, siteName) {

@@ -1,12 +1,5 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, getButton, openFromMore, test } from '../support';
 import { openSchedule } from '../support/schedule';
-
-const getButton = (page, name) => page.getByRole('button', { name }).last();
-
-async function openFromMore(page, name) {
-  await page.getByRole('tab', { name: /More/ }).click();
-  await getButton(page, name).click();
-}
 
 test('open shifts and the actions of a shift', async ({ openPhone }) => {
   const { page } = await openPhone('jonas@example.com');

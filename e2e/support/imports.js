@@ -1,6 +1,4 @@
-export function getButton(page, name) {
-  return page.getByRole('button', { name }).last();
-}
+import { getButton } from './controls';
 
 /** Answers the document picker that the named button opens with a CSV file of `lines`. */
 export async function chooseFile({ page, simulator }, name, lines, buttonName = 'Choose a file') {

@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { COMPANY_TIME_ZONE, createEmail, SITE_POSITION } from './company';
+export { getButton, openFromMore } from './controls';
 export { test } from './fixtures';
 export { confirmPicker } from './phone';
 export { captureScreen } from './screenshots';
