@@ -1952,8 +1952,8 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("scans", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_scans_checkpoint_id_scanned_at"),
-            ["checkpoint_id", "scanned_at"],
+            batch_op.f("ix_scans_checkpoint_id_company_id_scanned_at"),
+            ["checkpoint_id", "company_id", "scanned_at"],
             unique=False,
         )
         batch_op.create_index(

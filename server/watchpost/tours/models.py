@@ -57,7 +57,7 @@ class Scan(CompanyRow, Base):
     __table_args__ = (
         UniqueConstraint("tour_run_id", "checkpoint_index"),
         Index(None, "company_id", "scanned_at", "id"),
-        Index(None, "checkpoint_id", "scanned_at"),
+        Index(None, "checkpoint_id", "company_id", "scanned_at"),
     )
 
     tour_run_id: Mapped[UUID] = reference("tour_runs")
