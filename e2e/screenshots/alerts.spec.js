@@ -45,6 +45,14 @@ test('The alarm hold', async ({ company, openPhone }) => {
   await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/alerts/alarm-hold.png` });
 });
 
+test('An alarm hold that ends early', async ({ openPhone }) => {
+  const { page } = await openPhone('jonas@example.com');
+  await expect(page.getByText(/On duty/)).toBeVisible();
+  await pressButton(page, 'Alarm');
+  await expect(page.getByText('No alarm sent')).toBeVisible();
+  await captureScreen(page, 'alerts/alarm-released-early');
+});
+
 test('Welfare checks and the next tour', async ({ server, company, openPhone }) => {
   const { guard, site, route } = await addGuardShift(company, server);
   await company.api.patch(`/sites/${site.id}`, { welfare_interval_min: 30 });

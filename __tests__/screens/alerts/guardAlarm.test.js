@@ -34,6 +34,25 @@ it('sends no alarm when the button is released early', async () => {
   expect(screen.queryByText('Keep holding')).not.toBeOnTheScreen();
 });
 
+it('offers to call the control room after an early release', async () => {
+  await company.admin.api.patch('/company', { control_room_phone: '+49 40 100' });
+  await renderApp({ account: guard });
+
+  fireEvent.press(await findAlarmButton());
+
+  expect(await screen.findByRole('button', { name: 'Call the control room' })).toBeOnTheScreen();
+});
+
+it('says during the hold that the phone is offline', async () => {
+  const { simulator } = await renderApp({ account: guard });
+  const button = await findAlarmButton();
+  await act(async () => simulator.setOnline(false));
+
+  fireEvent(button, 'pressIn');
+
+  expect(await screen.findByText(/You are offline/)).toBeOnTheScreen();
+});
+
 it("asks for confirmation on VoiceOver's double tap", async () => {
   await renderApp({ account: guard });
 

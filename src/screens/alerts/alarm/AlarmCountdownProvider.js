@@ -1,16 +1,20 @@
-import { createContext, useState } from 'react';
+import { createContext, useCallback, useState } from 'react';
 
+import { EarlyReleaseNotice } from './EarlyReleaseNotice';
 import { HoldCountdown } from './HoldCountdown';
 
-export const ShowCountdownContext = createContext(null);
+/** Holds `setHoldState(state)`, where `state` is `idle`, `holding` or `releasedEarly`. */
+export const SetHoldStateContext = createContext(null);
 
 /** Draws the countdown above `children`. A native modal would cancel the touch that holds it. */
 export function AlarmCountdownProvider({ children }) {
-  const [isVisible, setIsVisible] = useState(false);
+  const [holdState, setHoldState] = useState('idle');
+  const closeNotice = useCallback(() => setHoldState('idle'), []);
   return (
-    <ShowCountdownContext value={setIsVisible}>
+    <SetHoldStateContext value={setHoldState}>
       {children}
-      {isVisible && <HoldCountdown />}
-    </ShowCountdownContext>
+      {holdState === 'holding' && <HoldCountdown />}
+      {holdState === 'releasedEarly' && <EarlyReleaseNotice onClose={closeNotice} />}
+    </SetHoldStateContext>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, IconTile, Screen, Stack, Text } from '../../../components';
-import { CallButton } from '../CallButton';
 
 import { AlarmSteps } from './AlarmSteps';
+import { EmergencyCallButton } from './EmergencyCallButton';
 import { PositionBanner } from './PositionBanner';
 import { useAlarmStatus } from './useAlarmStatus';
 
@@ -35,14 +35,11 @@ function StageCard({ status: { stage, alarm, isAnswered } }) {
 
 function AlarmActions({ status }) {
   const { t } = useTranslation();
-  const { stage, contact, shouldCall, falseAlarmState } = status;
+  const { stage, shouldCall, falseAlarmState } = status;
   const canReportFalseAlarm = !falseAlarmState && stage !== 'closed' && stage !== 'failed';
-  const name = contact?.full_name;
   return (
     <>
-      <CallButton
-        phoneNumber={contact?.phone}
-        label={name ? t('alerts.callPerson', { name }) : t('alerts.callControlRoom')}
+      <EmergencyCallButton
         variant={shouldCall ? 'alarm' : 'secondary'}
         size={shouldCall ? 'large' : 'medium'}
       />
@@ -60,7 +57,7 @@ function AlarmActions({ status }) {
 export function AlarmStatusScreen({ route }) {
   const { t } = useTranslation();
   const status = useAlarmStatus(route.params.alarmId);
-  const { stage, shouldCall, contact, falseAlarmState } = status;
+  const { stage, shouldCall, hasContact, falseAlarmState } = status;
 
   return (
     <Screen title={t('alerts.status.title')} footer={<AlarmActions status={status} />}>
@@ -69,7 +66,9 @@ export function AlarmStatusScreen({ route }) {
         <Banner
           tone="danger"
           icon="call"
-          message={contact ? t('alerts.status.callNow') : t('alerts.status.callEmergencyServices')}
+          message={
+            hasContact ? t('alerts.status.callNow') : t('alerts.status.callEmergencyServices')
+          }
         />
       )}
       {falseAlarmState && (

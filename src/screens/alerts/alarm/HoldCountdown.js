@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 
 import { Icon, Stack, Text } from '../../../components';
+import { useConnection } from '../../../hooks/useConnection';
 import { SECOND_MS } from '../../../lib/time';
 import { useStyles, useTheme } from '../../../theme';
 
@@ -13,6 +14,7 @@ const RING_SIZE = 244;
 export function HoldCountdown() {
   const { t } = useTranslation();
   const { colors, spacing } = useTheme();
+  const { isOnline } = useConnection();
   const styles = useStyles(createStyles);
 
   return (
@@ -23,7 +25,7 @@ export function HoldCountdown() {
           {t('alerts.hold.title')}
         </Text>
         <Text color="onAlarm" align="center" style={styles.message}>
-          {t('alerts.hold.message')}
+          {isOnline ? t('alerts.hold.message') : t('alerts.hold.offlineMessage')}
         </Text>
       </Stack>
       <CountdownCircleTimer

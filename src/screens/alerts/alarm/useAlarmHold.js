@@ -1,11 +1,11 @@
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm, useToast } from '../../../components';
+import { useConfirm } from '../../../components';
 import { useOpenRoute } from '../../../hooks/useOpenRoute';
 import { useServices } from '../../../hooks/useServices';
 
-import { ShowCountdownContext } from './AlarmCountdownProvider';
+import { SetHoldStateContext } from './AlarmCountdownProvider';
 import { HOLD_DURATION_MS } from './HoldCountdown';
 import { useOpenAlarm } from './useOpenAlarm';
 import { useRaiseAlarm } from './useRaiseAlarm';
@@ -18,28 +18,29 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 /** Shows the countdown and vibrates while `isHolding`. Pressable's long press ends on movement. */
 function useCountdown(isHolding, onComplete) {
   const { haptics } = useServices();
-  const showCountdown = useContext(ShowCountdownContext);
+  const setHoldState = useContext(SetHoldStateContext);
   const completeHold = useEffectEvent(onComplete);
 
   useEffect(() => {
     if (!isHolding) return undefined;
-    showCountdown(true);
+    setHoldState('holding');
     haptics.vibrate('tap');
     const intervalId = setInterval(() => haptics.vibrate('tap'), VIBRATION_INTERVAL_MS);
     const timeoutId = setTimeout(() => completeHold(), HOLD_DURATION_MS);
     return () => {
       clearInterval(intervalId);
       clearTimeout(timeoutId);
-      showCountdown(false);
+      // After a quick tap, `onPress` has already reported the early release.
+      setHoldState((state) => (state === 'holding' ? 'idle' : state));
     };
-  }, [isHolding, haptics, showCountdown]);
+  }, [isHolding, haptics, setHoldState]);
 }
 
 /** Returns the Pressable props of an alarm button. A tap opens the status of an open alarm. */
 export function useAlarmHold() {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const setHoldState = useContext(SetHoldStateContext);
   const openRoute = useOpenRoute();
   const { alarmId } = useOpenAlarm();
   const [isHolding, setIsHolding] = useState(false);
@@ -59,8 +60,10 @@ export function useAlarmHold() {
 
   function handleEarlyRelease() {
     if (hasRaisedRef.current) return;
+    // Pressable can delay `onPressOut` until after `onPress`.
+    setIsHolding(false);
     if (alarmId) openRoute('AlarmStatus', { alarmId });
-    else showToast(t('alerts.button.releasedEarly'), { tone: 'danger' });
+    else setHoldState('releasedEarly');
   }
 
   async function handleScreenReaderActivation() {

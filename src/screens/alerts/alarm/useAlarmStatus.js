@@ -61,7 +61,7 @@ export function useAlarmStatus(alarmId) {
     raisedAt,
     isAnswered,
     shouldCall: stage === 'failed' || (!isAnswered && hasWaitedTooLong),
-    contact: snapshot?.alerts.emergency_contact,
+    hasContact: Boolean(snapshot?.alerts.emergency_contact),
     falseAlarmState: getFalseAlarmState(alarmId, alarm, items),
     reportFalseAlarm,
   };
