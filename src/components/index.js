@@ -40,7 +40,7 @@ export { SwitchItem } from './lists/SwitchItem';
 export { VirtualList } from './lists/VirtualList';
 
 export { ActionSheet } from './overlays/ActionSheet';
-export { useConfirm, useToast } from './overlays/overlayContexts';
+export { useConfirm, useHideToast, useToast } from './overlays/overlayContexts';
 export { OverlayHost } from './overlays/OverlayHost';
 export { TopLayer } from './overlays/layers';
 export { OverlayProvider } from './overlays/OverlayProvider';

@@ -29,7 +29,13 @@ function TabButton({ tab, isSelected, onPress }) {
         <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size="lg" color={color} />
         <Badge count={badgeCount} style={styles.badge} />
       </View>
-      <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <Text
+        variant="micro"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.1}
+      >
         {label}
       </Text>
     </Touchable>

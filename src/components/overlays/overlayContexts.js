@@ -11,6 +11,10 @@ export function useToast() {
   return useContext(OverlayActionsContext).showToast;
 }
 
+export function useHideToast() {
+  return useContext(OverlayActionsContext).hideToast;
+}
+
 /**
  * Returns `confirm({ title, message, confirmLabel, cancelLabel, isDestructive })`, which resolves
  * to whether the user confirmed.

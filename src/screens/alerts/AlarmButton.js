@@ -5,12 +5,8 @@ import { useStyles } from '../../theme';
 
 import { useAlarmHold } from './alarm/useAlarmHold';
 
-/**
- * Raises an alarm when it is held for 2 s.
- *
- * @param {{ flex?: boolean, style?: object }} props `flex` shares the width of a Row.
- */
-export function AlarmButton({ flex = false, style }) {
+/** Raises an alarm when it is held for 2 s. */
+export function AlarmButton({ style }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { hasOpenAlarm, holdProps } = useAlarmHold();
@@ -20,7 +16,7 @@ export function AlarmButton({ flex = false, style }) {
     <Touchable
       label={label}
       accessibilityHint={hasOpenAlarm ? t('alerts.button.activeHint') : t('alerts.button.hint')}
-      style={[styles.button, flex && styles.flex, style]}
+      style={[styles.button, style]}
       {...holdProps}
     >
       <Icon name={hasOpenAlarm ? 'radio' : 'alert-circle'} color="onAlarm" />
@@ -42,5 +38,4 @@ const createStyles = ({ colors, radius, size, spacing }) => ({
     borderRadius: radius.button,
     backgroundColor: colors.alarm,
   },
-  flex: { flex: 1, alignSelf: 'stretch' },
 });

@@ -5,7 +5,7 @@ import { Button, FormSheet, Row, TextField, useAppForm, useToast } from '../../c
 import { useRecordFieldItem } from '../../hooks/useRecordFieldItem';
 import { MAX_LENGTH, requiredText } from '../../lib/validation';
 
-const COMMON_REASONS = ['tagDamaged', 'noAccess', 'unsafe'];
+const COMMON_REASON_KEYS = ['tagDamaged', 'noAccess', 'unsafe'];
 const SCHEMA = object({ reason: requiredText(MAX_LENGTH.message) });
 
 export function CannotScanSheet({ tourId, step, onClose }) {
@@ -13,6 +13,7 @@ export function CannotScanSheet({ tourId, step, onClose }) {
   const showToast = useToast();
   const recordItem = useRecordFieldItem();
   const name = step.checkpoint_name;
+  const commonReasons = COMMON_REASON_KEYS.map((key) => t(`tours.cannotScan.reasons.${key}`));
 
   async function skipCheckpoint({ reason }) {
     const payload = { tour_run_id: tourId, checkpoint_index: step.checkpoint_index, reason };
@@ -36,7 +37,7 @@ export function CannotScanSheet({ tourId, step, onClose }) {
       onClose={onClose}
     >
       <Row wrap>
-        {COMMON_REASONS.map((key) => t(`tours.cannotScan.reasons.${key}`)).map((reason) => (
+        {commonReasons.map((reason) => (
           <Button
             key={reason}
             size="small"

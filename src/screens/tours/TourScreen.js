@@ -13,6 +13,9 @@ import { NextCheckpointCard } from './NextCheckpointCard';
 import { ScanControls } from './ScanControls';
 import { useTour } from './useTour';
 
+// Each button grows from its label's width, so a long translation stays on one line.
+const BUTTON_STYLE = { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' };
+
 export function TourScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useOfflineSnapshot();
@@ -34,13 +37,13 @@ export function TourScreen({ navigation }) {
       )}
       <Row>
         <Button
-          flex
+          style={BUTTON_STYLE}
           variant="secondary"
           icon="camera-outline"
           label={t('tours.reportIncident')}
           onPress={reportIncident}
         />
-        <AlarmButton flex />
+        <AlarmButton style={BUTTON_STYLE} />
       </Row>
     </>
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useConfirm, useRunAction } from '../../components';
+import { useConfirm, useHideToast, useRunAction } from '../../components';
 import { usePositionPayload } from '../../hooks/usePositionPayload';
 import { useRecordFieldItem } from '../../hooks/useRecordFieldItem';
 import { useServices } from '../../hooks/useServices';
@@ -19,6 +19,7 @@ export function useScanRecorder(tour, checkpoints) {
   const { clock, crypto, haptics } = useServices();
   const confirm = useConfirm();
   const runAction = useRunAction();
+  const hideToast = useHideToast();
   const recordItem = useRecordFieldItem();
   const getPositionPayload = usePositionPayload();
   const [feedback, setFeedback] = useState(null);
@@ -30,6 +31,7 @@ export function useScanRecorder(tour, checkpoints) {
   }, [feedback]);
 
   function showFeedback(tone, title, detail) {
+    hideToast();
     setFeedback({ tone, title, detail });
     haptics.vibrate(VIBRATION_BY_TONE[tone]);
     AccessibilityInfo.announceForAccessibility(title);
