@@ -41,6 +41,20 @@ test('a guard before check-in', async ({ openPhone }) => {
   await captureScreen(page, 'shifts/location-denied');
 });
 
+test('a break without signal', async ({ openPhone }) => {
+  const { page, simulator } = await openPhone('jonas@example.com');
+  await pressButton(page, /On duty/);
+  await simulator.setOnline(false);
+  await pressButton(page, 'Start break');
+  await expect(page.getByText('Your tour is still running')).toBeVisible();
+  await captureScreen(page, 'shifts/break-warning');
+
+  await pressButton(page, 'Start break anyway');
+  await pressButton(page, 'Back');
+  await expect(page.getByText(/On break/).first()).toBeVisible();
+  await captureScreen(page, 'shifts/my-shifts-break-offline', { isMainScreen: true });
+});
+
 test('a guard without shifts', async ({ openPhone, company }) => {
   const { page } = await openPhone(await company.addUser('guard', 'Priya Shah'));
   await expect(page.getByText('No shifts planned')).toBeVisible();

@@ -55,7 +55,7 @@ it('sends messages written offline once and in order after a restart', async () 
   act(() => phone.simulator.setOnline(false));
   await sendMessage('First');
   await sendMessage('Second');
-  await waitFor(() => expect(screen.getAllByText('Sending…')).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText('Waiting for a connection')).toHaveLength(2));
 
   await phone.restart({ prepare: ({ simulator }) => simulator.setOnline(true) });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../support/renderApp';
 import { createCompany, getTimestamp } from '../../support/server';
@@ -129,4 +129,35 @@ it('shares the position after check-in', async () => {
   const listPositions = async () => (await company.admin.api.get('/live-ops')).positions;
   await waitUntil(async () => (await listPositions()).length > 0);
   expect(await listPositions()).toMatchObject([{ guard_id: guard.id, lat: site.lat }]);
+});
+
+it('says that the position is not shared while offline', async () => {
+  await addStartedShift(getTimestamp(-60), getTimestamp(60));
+  const { simulator } = await renderApp({ account: guard });
+  await screen.findByText('Sharing your location while on duty');
+
+  await act(async () => simulator.setOnline(false));
+
+  expect(await screen.findByText('Your location is not shared while offline')).toBeOnTheScreen();
+});
+
+it('marks a stored time entry whose break has not been sent', async () => {
+  const { simulator } = await openShift(await addStartedShift(getTimestamp(-60), getTimestamp(60)));
+  await screen.findByText('No break');
+  await act(async () => simulator.setOnline(false));
+
+  await pressButton('Start break');
+
+  expect(await screen.findByText(/^Breaks: .* · waiting to send$/)).toBeOnTheScreen();
+});
+
+it('warns that a break does not pause the tour', async () => {
+  const route = await company.addRoute(site);
+  const shift = await addStartedShift(getTimestamp(-60), getTimestamp(60));
+  await guard.api.post('/tour-runs', { shift_id: shift.id, route_id: route.id });
+  await openShift(shift);
+
+  await pressButton('Start break');
+
+  expect(await screen.findByText('Your tour is still running')).toBeOnTheScreen();
 });

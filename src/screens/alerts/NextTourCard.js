@@ -9,7 +9,7 @@ import { SECOND_MS } from '../../lib/time';
 import { useDutyTimers } from './useDutyTimers';
 
 /** Renders nothing unless the guard is checked in at a site with a tour frequency. */
-export function NextTourCard() {
+export function NextTourCard({ onPress }) {
   const { t } = useTranslation();
   const { formatTime, formatDuration } = useFormat();
   const currentTime = useCurrentTime(5 * SECOND_MS);
@@ -29,6 +29,7 @@ export function NextTourCard() {
             title={t('alerts.nextTour.title', { time: formatTime(dueTime) })}
             subtitle={joinDetails(route.name, t('alerts.nextTour.interval', { interval }))}
             trailing={isDue && <Pill tone="warning" label={t('alerts.nextTour.due')} />}
+            onPress={onPress}
           />
         );
       })}

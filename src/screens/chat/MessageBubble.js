@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pill, Row, Stack, Text, Touchable } from '../../components';
+import { useConnection } from '../../hooks/useConnection';
 import { useFormat } from '../../hooks/useFormat';
 import { joinDetails } from '../../lib/text';
 import { useStyles } from '../../theme';
@@ -14,12 +15,14 @@ import { useStyles } from '../../theme';
 export const MessageBubble = memo(function MessageBubble({ row, isInGroup, onSelect }) {
   const { t } = useTranslation();
   const { formatTime, formatRelativeDate } = useFormat();
+  const { isOnline } = useConnection();
   const styles = useStyles(createStyles);
   const { state, text } = row;
   const isOwn = state !== 'received';
   const isRemoved = text === null;
   const isSelectable = state === 'failed' || (!isOwn && !isRemoved);
   const hasTime = state !== 'sending' && state !== 'failed';
+  const stateKey = state === 'sending' && !isOnline ? 'waiting' : state;
   const Bubble = isSelectable ? Touchable : View;
   const select = () => onSelect(row);
   const textColor = isOwn ? 'onPrimary' : 'text';
@@ -48,7 +51,7 @@ export const MessageBubble = memo(function MessageBubble({ row, isInGroup, onSel
         color={state === 'failed' ? 'danger' : 'muted'}
         style={styles.inset}
       >
-        {joinDetails(hasTime && formatTime(row.createdAt), isOwn && t(`chat.states.${state}`))}
+        {joinDetails(hasTime && formatTime(row.createdAt), isOwn && t(`chat.states.${stateKey}`))}
       </Text>
     </Stack>
   );

@@ -5,6 +5,7 @@ import {
   Avatar,
   EmptyState,
   ListItem,
+  NoResults,
   QueryState,
   SearchField,
   Sheet,
@@ -42,11 +43,11 @@ export function PeopleSheet({ endpointName, args, onSelect, ...sheetProps }) {
               />
             )}
             empty={
-              <EmptyState
-                icon="people-outline"
-                title={searchText ? t('common.noResults') : t('chat.noPeople')}
-                message={searchText && t('common.noResultsHint')}
-              />
+              searchText ? (
+                <NoResults />
+              ) : (
+                <EmptyState icon="people-outline" title={t('chat.noPeople')} />
+              )
             }
           />
         )}

@@ -13,10 +13,23 @@ import { ShiftItem } from './ShiftItem';
 import { ShiftStatusPill } from './ShiftStatusPill';
 import { useMyShifts } from './useMyShifts';
 
-export function MyShiftsScreen() {
+function WeekSection({ title, shifts }) {
+  return (
+    <Section title={title}>
+      <ListCard>
+        {shifts.map((shift) => (
+          <ShiftItem key={shift.id} shift={shift} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function MyShiftsScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { query, duty, currentTime, nextAction, weeks, pastShifts } = useMyShifts();
+  const [firstWeek, ...laterWeeks] = weeks;
 
   return (
     <Screen
@@ -33,25 +46,20 @@ export function MyShiftsScreen() {
               <HeroCard nextAction={nextAction} duty={duty} currentTime={currentTime} />
             )}
             <WelfareCard />
-            <NextTourCard />
+            <NextTourCard onPress={() => navigation.navigate('Tour')} />
             <PermissionBanner />
-            {!nextAction && weeks.length === 0 && (
+            {!nextAction && !firstWeek && (
               <EmptyState
                 icon="calendar-outline"
                 title={t('shifts.emptyTitle')}
                 message={t('shifts.emptyMessage')}
               />
             )}
-            {weeks.map(({ title, shifts }) => (
-              <Section key={title} title={title}>
-                <ListCard>
-                  {shifts.map((shift) => (
-                    <ShiftItem key={shift.id} shift={shift} />
-                  ))}
-                </ListCard>
-              </Section>
-            ))}
+            {firstWeek && <WeekSection {...firstWeek} />}
             <OpenShiftsSection />
+            {laterWeeks.map((week) => (
+              <WeekSection key={week.title} {...week} />
+            ))}
             {pastShifts.length > 0 && (
               <Section title={t('shifts.recent')}>
                 <ListCard>

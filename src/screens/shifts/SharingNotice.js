@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useConnection } from '../../hooks/useConnection';
 import { useForegroundValue } from '../../hooks/useForegroundValue';
 import { useServices } from '../../hooks/useServices';
 
@@ -9,11 +10,12 @@ import { StatusLine } from './StatusLine';
 export function SharingNotice({ color }) {
   const { t } = useTranslation();
   const { location } = useServices();
+  const { isOnline } = useConnection();
   const permission = useForegroundValue(location.getPermission);
   if (!permission) return null;
-  return permission === 'granted' ? (
-    <StatusLine icon="navigate" color={color} text={t('shifts.sharing.on')} />
-  ) : (
-    <StatusLine icon="navigate-outline" color={color} text={t('shifts.sharing.off')} />
-  );
+  if (permission === 'granted' && isOnline) {
+    return <StatusLine icon="navigate" color={color} text={t('shifts.sharing.on')} />;
+  }
+  const text = permission === 'granted' ? t('shifts.sharing.offline') : t('shifts.sharing.off');
+  return <StatusLine icon="navigate-outline" color={color} text={text} />;
 }

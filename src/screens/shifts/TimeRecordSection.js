@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListItem, Section } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useOutbox } from '../../hooks/useOutbox';
 import { getShiftPhase, listShiftEntries, sumBreakMinutes } from '../../lib/duty';
 import { findById } from '../../lib/fieldRecords';
 import { joinDetails } from '../../lib/text';
@@ -12,6 +13,10 @@ function EntryItem({ entry, isStored, currentTime }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime, formatTimeRange, formatDuration } = useFormat();
+  const hasPendingItem = useOutbox().items.some(
+    ({ id, state, payload }) =>
+      state === 'pending' && [id, payload.time_entry_id].includes(entry.id),
+  );
   const { check_in_at: checkInAt, check_out_at: checkOutAt } = entry;
   const breakDuration = formatDuration(sumBreakMinutes(entry, currentTime));
   const openEntry = () => navigation.navigate('TimeEntryDetail', { timeEntryId: entry.id });
@@ -30,7 +35,7 @@ function EntryItem({ entry, isStored, currentTime }) {
         entry.breaks.length > 0
           ? t('shifts.record.breaks', { duration: breakDuration })
           : t('shifts.record.noBreak'),
-        !isStored && t('tours.waitingToSend'),
+        hasPendingItem && t('tours.waitingToSend'),
       )}
       onPress={isStored ? openEntry : undefined}
     />

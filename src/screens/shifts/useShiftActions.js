@@ -10,6 +10,7 @@ import { useRecordFieldItem } from '../../hooks/useRecordFieldItem';
 import { useServices } from '../../hooks/useServices';
 import { hasEnded, isAdjoining, isCheckOutOverdue } from '../../lib/duty';
 import { SECOND_MS, toTimestamp } from '../../lib/time';
+import { getDeadline } from '../../lib/tourProgress';
 
 const GPS_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -107,10 +108,26 @@ export function useShiftActions() {
     return saveWithFeedback(() => recordItem(type, { time_entry_id: entry.id }), successMessage);
   }
 
+  function confirmBreakDuringTour() {
+    return confirm({
+      title: t('shifts.break.duringTourTitle'),
+      message: t('shifts.break.duringTourMessage', {
+        name: tour.steps[tour.next_index].checkpoint_name,
+        time: formatTime(getDeadline(tour)),
+      }),
+      confirmLabel: t('shifts.break.startAnyway'),
+    });
+  }
+
+  async function startBreak() {
+    if (tour && !(await confirmBreakDuringTour())) return;
+    await recordBreakItem('break_start', t('shifts.break.started'));
+  }
+
   return {
     checkIn,
     checkOut,
-    startBreak: () => recordBreakItem('break_start', t('shifts.break.started')),
+    startBreak,
     endBreak: () => recordBreakItem('break_end', t('shifts.break.ended')),
   };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListItem, Section } from '../../../components';
+import { getShiftPhase } from '../../../lib/duty';
 import { findShiftRequest } from '../../../lib/staffing';
 
 import { KIND_APPEARANCE } from './appearance';
@@ -21,11 +22,7 @@ export function ShiftOfferActions({ shift, duty, currentTime }) {
   const [openKind, setOpenKind] = useState(null);
   const closeSheet = () => setOpenKind(null);
   const kinds = listAvailableKinds(request);
-  const isUpcoming =
-    shift.status === 'published' &&
-    duty.shift?.id !== shift.id &&
-    Date.parse(shift.end_at) > currentTime;
-  if (!isUpcoming) return null;
+  if (!['upcoming', 'checkInOpen'].includes(getShiftPhase(duty, shift, currentTime))) return null;
 
   return (
     <Section title={t('staffing.change.title')}>
