@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '../../../src/lib/time';
 import { arrangeShift } from '../../support/fieldWork';
 import { fillField, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
@@ -34,6 +35,25 @@ it('sends a draft with its photos after a restart', async () => {
   await pressControl('Send report');
 
   expect(await waitForIncident(admin, 2)).toMatchObject({ description: 'Fence cut', lat: 53.5438 });
+});
+
+it('adds no position to a draft that is continued an hour later', async () => {
+  const { restart, admin } = await openForm(({ simulator }) =>
+    simulator.setPermission('location', 'denied'),
+  );
+  await fillForm();
+
+  await restart({
+    route: 'IncidentForm',
+    prepare: ({ simulator }) => {
+      simulator.setPermission('location', 'granted');
+      simulator.setState({ clockSkewMs: HOUR_MS });
+    },
+  });
+  await screen.findByText(/^No location recorded/);
+  await pressControl('Send report');
+
+  expect(await waitForIncident(admin, 0)).toMatchObject({ lat: null });
 });
 
 it('offers the library when the camera is denied', async () => {

@@ -2,18 +2,24 @@ import { useEffect, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useServices } from '../../../hooks/useServices';
+import { MINUTE_MS, toEpochMs } from '../../../lib/time';
 
 const POSITION_TIMEOUT_MS = 30_000;
+// A draft that is continued later may be continued somewhere else.
+const MAX_REPORT_AGE_MS = 10 * MINUTE_MS;
 
 /** Fills in the form's position if it has none. The report can be sent at any time without one. */
 export function useReportPosition() {
-  const { location, crashReporter } = useServices();
-  const { setValue } = useFormContext();
+  const { location, clock, crashReporter } = useServices();
+  const { getValues, setValue } = useFormContext();
   const position = useWatch({ name: 'position' });
-  const [status, setStatus] = useState('searching');
+  const [isOldDraft] = useState(
+    () => clock.getTime() - toEpochMs(getValues('occurred_at')) > MAX_REPORT_AGE_MS,
+  );
+  const [status, setStatus] = useState(isOldDraft ? 'notRecorded' : 'searching');
 
   useEffect(() => {
-    if (position) return undefined;
+    if (position || isOldDraft) return undefined;
     let isActive = true;
 
     async function locatePhone() {
@@ -28,7 +34,7 @@ export function useReportPosition() {
     return () => {
       isActive = false;
     };
-  }, [position, location, crashReporter, setValue]);
+  }, [position, isOldDraft, location, crashReporter, setValue]);
 
   return { position, status };
 }
