@@ -46,8 +46,6 @@ const PLANNER_ROUTES = {
 const CLIENT_ROUTES = {
   report_id: () => ['Reports'],
   document_id: () => ['Documents'],
-  incident_id: () => ['Coverage'],
-  site_id: () => ['Coverage'],
 };
 
 const ROUTES_BY_ROLE = {

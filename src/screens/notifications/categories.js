@@ -10,7 +10,7 @@ export const APPEARANCE_BY_CATEGORY = {
   staff: { icon: 'people-outline', tone: 'accent' },
 };
 
-const GUARD_CATEGORIES = ['alerts', 'shifts', 'leave', 'time_records', 'chat', 'staff'];
+const GUARD_CATEGORIES = ['shifts', 'leave', 'time_records', 'chat', 'staff'];
 const PLANNER_CATEGORIES = [
   'alerts',
   'incidents',
@@ -26,5 +26,5 @@ export const MUTABLE_CATEGORIES_BY_ROLE = {
   admin: PLANNER_CATEGORIES,
   supervisor: PLANNER_CATEGORIES,
   guard: GUARD_CATEGORIES,
-  client: ['reports', 'incidents'],
+  client: ['reports'],
 };
