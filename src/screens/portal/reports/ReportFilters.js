@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterChip, FilterChipRow, SelectSheet } from '../../../components';
+import { FilterChip, FilterChipRow, FilterMenu } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServices } from '../../../hooks/useServices';
 import { addDaysToDate } from '../../../lib/time';
@@ -11,10 +11,9 @@ export function ReportFilters({ filters, siteOptions, onChange }) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { formatRelativeDate, getToday } = useFormat();
-  const [openPicker, setOpenPicker] = useState(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { siteId, date } = filters;
-  const options = [{ value: undefined, label: t('portal.reports.allSites') }, ...siteOptions];
-  const closePicker = () => setOpenPicker(null);
+  const closePicker = () => setIsPickerOpen(false);
 
   function selectDate(selectedDate) {
     closePicker();
@@ -24,31 +23,22 @@ export function ReportFilters({ filters, siteOptions, onChange }) {
   return (
     <>
       <FilterChipRow>
-        <FilterChip
-          hasMenu
+        <FilterMenu
           icon="business-outline"
-          label={(options.find((option) => option.value === siteId) ?? options[0]).label}
-          isSelected={Boolean(siteId)}
-          onPress={() => setOpenPicker('site')}
+          title={t('portal.reports.site')}
+          options={siteOptions}
+          value={siteId}
+          onChange={(selectedId) => onChange({ siteId: selectedId ?? undefined, date })}
         />
         <FilterChip
           hasMenu={!date}
           icon={date ? 'close' : 'calendar-outline'}
-          label={date ? formatRelativeDate(date) : t('portal.reports.anyDate')}
+          label={date ? formatRelativeDate(date) : t('portal.reports.date')}
           isSelected={Boolean(date)}
-          onPress={() => (date ? onChange({ siteId }) : setOpenPicker('date'))}
+          onPress={() => (date ? onChange({ siteId }) : setIsPickerOpen(true))}
         />
       </FilterChipRow>
-      {openPicker === 'site' && (
-        <SelectSheet
-          title={t('portal.reports.site')}
-          options={options}
-          value={siteId}
-          onChange={(selectedId) => onChange({ siteId: selectedId, date })}
-          onClose={closePicker}
-        />
-      )}
-      {openPicker === 'date' && (
+      {isPickerOpen && (
         <DateTimePicker
           mode="date"
           label={t('portal.reports.date')}
