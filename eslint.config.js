@@ -76,7 +76,7 @@ module.exports = defineConfig([
         {
           basePath: __dirname,
           zones: [
-            { target: ['index.js', 'src'], from: ['dev', 'e2e', '__tests__'] },
+            { target: ['index.js', 'src'], from: ['bench', 'dev', 'e2e', '__tests__'] },
             { target: ['src/api', 'src/lib'], from: ['src/store', 'src/screens'] },
             { target: ['src/App.js', 'src/!(device)/**'], from: 'src/device' },
           ],
@@ -115,7 +115,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', '**/*.mjs', 'e2e/**'],
+    files: ['**/*.config.js', '**/*.mjs', 'bench/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -39,5 +39,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'bench', testDir: 'bench', workers: 1, timeout: 300_000 },
   ],
 });
