@@ -1,9 +1,12 @@
-import { useMemo } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
 
 import { computeDuty } from '../lib/duty';
 
 import { useOfflineSnapshot } from './useOfflineSnapshot';
 import { useOutbox } from './useOutbox';
+
+// Many components use the hook at once, so they share one result.
+const getDuty = lruMemoize((snapshot, items) => ({ snapshot, ...computeDuty(snapshot, items) }));
 
 /**
  * The guard's duty state, with the outbox applied on top of the offline snapshot.
@@ -13,5 +16,5 @@ import { useOutbox } from './useOutbox';
 export function useDuty() {
   const { data: snapshot } = useOfflineSnapshot();
   const { items } = useOutbox();
-  return useMemo(() => ({ snapshot, ...computeDuty(snapshot, items) }), [snapshot, items]);
+  return getDuty(snapshot, items);
 }

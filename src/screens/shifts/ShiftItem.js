@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTile, ListItem, Text } from '../../components';
@@ -9,7 +10,8 @@ import { getMinutesBetween } from '../../lib/time';
 
 import { ChangePill } from './ChangePill';
 
-export function ShiftItem({ shift, statusPill }) {
+// My shifts stays mounted below Tour, and renders again on every scan.
+export const ShiftItem = memo(function ShiftItem({ shift, statusPill }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone, formatTime, formatTimeRange, formatDuration } = useFormat();
@@ -39,4 +41,4 @@ export function ShiftItem({ shift, statusPill }) {
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
     />
   );
-}
+});

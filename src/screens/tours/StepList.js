@@ -10,6 +10,8 @@ import { getDeadline, getStepState } from '../../lib/tourProgress';
 
 // Earlier steps collapse, which keeps the next one in view on a long route.
 const VISIBLE_PASSED_STEP_COUNT = 3;
+// Each scan renders the rows again, and a route can have 200.
+const VISIBLE_PENDING_STEP_COUNT = 12;
 
 const MARKERS = {
   done: { tone: 'success', icon: 'checkmark' },
@@ -18,14 +20,30 @@ const MARKERS = {
   pending: { tone: 'neutral' },
 };
 
+function ExpandItem({ icon, title, onPress }) {
+  return (
+    <ListItem
+      leading={<IconTile icon={icon} tone="neutral" size="sm" isRound />}
+      title={title}
+      titleColor="primary"
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
+
 export function StepList({ tour, checkpoints, onCannotScan }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { items } = useOutbox();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [areEarlierShown, setAreEarlierShown] = useState(false);
+  const [areLaterShown, setAreLaterShown] = useState(false);
   const isActive = tour.status === 'active';
-  const hiddenCount =
-    isActive && !isExpanded ? Math.max(0, tour.next_index - VISIBLE_PASSED_STEP_COUNT) : 0;
+  const startIndex =
+    isActive && !areEarlierShown ? Math.max(0, tour.next_index - VISIBLE_PASSED_STEP_COUNT) : 0;
+  const endIndex =
+    isActive && !areLaterShown ? tour.next_index + VISIBLE_PENDING_STEP_COUNT : tour.steps.length;
+  const laterCount = tour.steps.length - endIndex;
 
   function describeDelivery(record) {
     return findById(items, record?.id)?.state === 'pending' && t('tours.waitingToSend');
@@ -57,16 +75,14 @@ export function StepList({ tour, checkpoints, onCannotScan }) {
 
   return (
     <ListCard>
-      {hiddenCount > 0 && (
-        <ListItem
-          leading={<IconTile icon="chevron-up" tone="neutral" size="sm" isRound />}
-          title={t('tours.showEarlier', { count: hiddenCount })}
-          titleColor="primary"
-          hasChevron={false}
-          onPress={() => setIsExpanded(true)}
+      {startIndex > 0 && (
+        <ExpandItem
+          icon="chevron-up"
+          title={t('tours.showEarlier', { count: startIndex })}
+          onPress={() => setAreEarlierShown(true)}
         />
       )}
-      {tour.steps.slice(hiddenCount).map((step) => {
+      {tour.steps.slice(startIndex, endIndex).map((step) => {
         const state = getStepState(tour, step);
         return (
           <ListItem
@@ -89,6 +105,13 @@ export function StepList({ tour, checkpoints, onCannotScan }) {
           />
         );
       })}
+      {laterCount > 0 && (
+        <ExpandItem
+          icon="chevron-down"
+          title={t('tours.showLater', { count: laterCount })}
+          onPress={() => setAreLaterShown(true)}
+        />
+      )}
     </ListCard>
   );
 }
