@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.clock import parse_local_time
+from tests.support.field import get_result_code
 from tests.support.http import get_error, list_push_types
 from tests.support.scheduling import add_shift, build_times
 from tests.support.timesheets import (
@@ -150,3 +151,20 @@ def test_entry_needs_published_shift_with_guard(company, admin, fields):
     shift = add_shift(company, "2027-01-04 08:00", "16:00", **fields)
 
     assert get_error(post_entry(admin, shift)) == (422, "shift_not_assigned")
+
+
+@pytest.mark.parametrize(
+    ("start", "end", "expected_code"),
+    [("09:00", "17:00", "time_entry_edited"), ("00:00", "08:00", None), ("16:00", "22:00", None)],
+)
+def test_late_check_in_does_not_repeat_hours_entered_on_other_shift(
+    company, admin, guard, start, end, expected_code
+):
+    shift = add_shift(company, "2027-01-04 08:00", "16:00")
+    admin.update_row(f"/shifts/{shift['id']}", status="cancelled")
+    post_entry(admin, add_shift(company, f"2027-01-04 {start}", end))
+
+    occurred_at = parse_local_time("2027-01-04 07:55")
+    code = get_result_code(guard, "check_in", shift_id=shift["id"], occurred_at=occurred_at)
+
+    assert code == expected_code

@@ -7,8 +7,8 @@ from flask_babel import gettext as _
 from sqlalchemy import bindparam, select
 
 from watchpost.core.errors import RuleError
-from watchpost.core.field_items import FieldItem
-from watchpost.core.rows import add_row, find_unique_row, get_row
+from watchpost.core.field_items import MAX_CLOCK_SKEW, FieldItem
+from watchpost.core.rows import add_row, find_row, find_unique_row, get_row
 from watchpost.sites.models import Site
 from watchpost.timekeeping.flags import (
     add_flags,
@@ -20,6 +20,7 @@ from watchpost.timekeeping.models import CHECK_OUT_OVERDUE_DELAY, TimeEntry, Tim
 from watchpost.timekeeping.plan_queries import ShiftPlan
 from watchpost.timekeeping.queries import find_open_entry
 from watchpost.timekeeping.schemas import CheckInPayload, CheckOutPayload
+from watchpost.timesheets.entry_queries import select_entries_near
 from watchpost.timesheets.period_queries import check_period_unlocked
 
 _SELECT_LATER_ENTRY = (
@@ -40,6 +41,7 @@ def open_entry(
     payload = item.payload
     _check_window(plan, payload.occurred_at)
     _check_not_recorded(item)
+    _check_not_entered_by_admin(item, plan)
     check_period_unlocked(payload.occurred_at)
     entry = TimeEntry(
         id=item.id,
@@ -124,6 +126,20 @@ def _check_not_recorded(item: FieldItem[CheckInPayload]) -> None:
         guard_id=item.user_id,
         occurred_at=item.payload.occurred_at,
     ):
+        raise _create_closed_entry_error(entry)
+
+
+def _check_not_entered_by_admin(item: FieldItem[CheckInPayload], plan: ShiftPlan) -> None:
+    """Before a late check-in arrives, an admin can have entered its hours on another shift."""
+    checked_in_at = item.convert_to_server_time(item.payload.occurred_at)
+    if item.received_at - checked_in_at <= MAX_CLOCK_SKEW:
+        return
+    overlapping_edits = select_entries_near(checked_in_at, plan.end_at).where(
+        TimeEntry.guard_id == item.user_id,
+        TimeEntry.edited_by.is_not(None),
+        TimeEntry.check_out_at > max(checked_in_at, plan.start_at),
+    )
+    if entry := find_row(overlapping_edits):
         raise _create_closed_entry_error(entry)
 
 
