@@ -61,3 +61,8 @@ def test_invalid_cursor_is_422(admin, cursor):
 
 def test_page_size_is_limited(admin):
     assert get_error(admin.get("/clients", limit=501)) == (422, "invalid_input")
+
+
+@pytest.mark.parametrize("sent_at", ["2027-01-11T08:00", "20270111", 1_800_000_000])
+def test_timestamp_without_offset_is_422(guard, sent_at):
+    assert get_error(guard.post("/sync", sent_at=sent_at, items=[])) == (422, "invalid_input")

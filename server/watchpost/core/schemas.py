@@ -32,6 +32,13 @@ def _normalize_email(value: object) -> object:
     return value.strip().lower() if isinstance(value, str) else value
 
 
+def _reject_unix_time(value: object) -> object:
+    """Pydantic would read a number such as 20270111 as seconds since 1970."""
+    if isinstance(value, int | float) or (isinstance(value, str) and ":" not in value):
+        raise ValueError("Expected an ISO 8601 timestamp with an offset")
+    return value
+
+
 def _convert_to_utc(value: datetime) -> datetime:
     if not 1970 <= value.year <= _MAX_YEAR:
         raise ValueError(f"year={value.year} is outside 1970 to {_MAX_YEAR}")
@@ -49,7 +56,9 @@ PhoneNumber = Annotated[
 ]
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
 Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
-Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
+Timestamp = Annotated[
+    AwareDatetime, BeforeValidator(_reject_unix_time), AfterValidator(_convert_to_utc)
+]
 LocalDate = Annotated[date, Field(ge=date(_MIN_YEAR, 1, 1), le=date(_MAX_YEAR, 1, 1))]
 
 
