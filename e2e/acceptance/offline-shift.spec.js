@@ -34,6 +34,8 @@ test('A whole shift works from a cold start in flight mode', async ({
   await pressButton(page, 'Start break');
   await expect(page.getByText('Break started')).toBeVisible();
   await setTime((await server.getTime()) + BREAK_DURATION_MS);
+  // The server has not heard of the check-in, so it raises an alert that the sync must close.
+  await server.runJobs();
   await pressButton(page, 'End break');
   await pressButton(page, 'Check out');
   await pressButton(page, 'Check out now');
@@ -46,5 +48,7 @@ test('A whole shift works from a cold start in flight mode', async ({
     .toMatchObject([{ check_out_at: time, flags: [], breaks: [{ end_at: time }] }]);
   const tours = await company.api.list('/tour-runs');
   expect(tours.map(({ status }) => status)).toEqual(['completed', 'completed']);
-  expect(await company.api.list('/alerts')).toEqual([]);
+  expect(await company.api.list('/alerts')).toMatchObject([
+    { type: 'late_check_in', status: 'closed', resolution: 'checked_in_on_time' },
+  ]);
 });
