@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 import '../index';
 
 import NfcManager from './device/mocks/nfcManager';
+import { pressControl } from './support/interactions';
 import { createCompany } from './support/server';
 import { waitUntil } from './support/waitUntil';
 
@@ -19,10 +20,6 @@ jest.mock('expo-constants', () => {
 
 const [[Root]] = registerRootComponent.mock.calls;
 const TAG_UID = '04C0FFEE123456';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function arrangeShift() {
   const company = await createCompany();
@@ -42,10 +39,10 @@ it('signs in, checks in and scans through the production adapters', async () => 
 
   fireEvent.changeText(await screen.findByLabelText('E-mail'), guard.email);
   fireEvent.changeText(screen.getByLabelText('Password'), guard.password);
-  await pressButton('Sign in');
-  await pressButton('Check in');
-  await pressButton('Start tour');
-  await pressButton('Scan checkpoint');
+  await pressControl('Sign in');
+  await pressControl('Check in');
+  await pressControl('Start tour');
+  await pressControl('Scan checkpoint');
 
   const scan = await waitUntil(async () => (await adminApi.get('/scans')).items[0]);
   expect(scan).toMatchObject({ checkpoint_id: firstCheckpoint.id, method: 'nfc', lat: 53.5438 });

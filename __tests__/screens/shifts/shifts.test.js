@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { createCompany, getTimestamp } from '../../support/server';
 import { waitUntil } from '../../support/waitUntil';
@@ -7,10 +8,6 @@ import { waitUntil } from '../../support/waitUntil';
 let company;
 let guard;
 let site;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function addShift(startAt, endAt, fields) {
   const times = { start_at: startAt, end_at: endAt };
@@ -58,7 +55,7 @@ it('moves into an adjoining shift with one tap', async () => {
   const nextShift = await addShift(handoverAt, getTimestamp(240));
   await renderApp({ account: guard });
 
-  await pressButton('Move to next shift');
+  await pressControl('Move to next shift');
 
   await waitForEntries(([entry]) => entry.shift_id === nextShift.id);
   const [entry, previousEntry] = (await guard.api.get('/time-entries')).items;
@@ -69,7 +66,7 @@ it('offers to check out of another shift first', async () => {
   await addStartedShift(getTimestamp(-240), getTimestamp(-30));
   await openShift(await addShift(getTimestamp(5), getTimestamp(240)));
 
-  await pressButton('Check in');
+  await pressControl('Check in');
 
   expect(await screen.findByText('You are still checked in at Harbour Park.')).toBeOnTheScreen();
 });
@@ -80,7 +77,7 @@ it('warns at check-out that the relief has not arrived', async () => {
   await addShift(handoverAt, getTimestamp(240), { guard_id: (await company.addUser('guard')).id });
   await renderApp({ account: guard });
 
-  await pressButton('Check out');
+  await pressControl('Check out');
 
   expect(await screen.findByText(/Your relief has not checked in yet/)).toBeOnTheScreen();
 });
@@ -89,8 +86,8 @@ it('sends the real end of a forgotten check-out as a correction', async () => {
   const shift = await addStartedShift(getTimestamp(-600), getTimestamp(-180));
   await renderApp({ account: guard });
 
-  await pressButton('Check out');
-  await pressButton('Check out and send');
+  await pressControl('Check out');
+  await pressControl('Check out and send');
 
   const listRequests = async () => (await guard.api.get('/correction-requests')).items;
   await waitUntil(async () => (await listRequests()).length > 0);
@@ -103,7 +100,7 @@ it('confirms a changed shift', async () => {
   await company.admin.api.patch(`/shifts/${shift.id}`, { start_at: getTimestamp(180) });
   await openShift(shift);
 
-  await pressButton('Confirm');
+  await pressControl('Confirm');
 
   await screen.findByText('Confirmed. The office knows you have seen it.');
   expect((await guard.api.get(`/shifts/${shift.id}`)).needs_confirmation).toBe(false);
@@ -124,7 +121,7 @@ it('shares the position after check-in', async () => {
   await addShift(getTimestamp(5), getTimestamp(480));
   await renderApp({ account: guard });
 
-  await pressButton('Check in');
+  await pressControl('Check in');
 
   const listPositions = async () => (await company.admin.api.get('/live-ops')).positions;
   await waitUntil(async () => (await listPositions()).length > 0);
@@ -146,7 +143,7 @@ it('marks a stored time entry whose break has not been sent', async () => {
   await screen.findByText('No break');
   await act(async () => simulator.setOnline(false));
 
-  await pressButton('Start break');
+  await pressControl('Start break');
 
   expect(await screen.findByText(/^Breaks: .* · waiting to send$/)).toBeOnTheScreen();
 });
@@ -157,7 +154,7 @@ it('warns that a break does not pause the tour', async () => {
   await guard.api.post('/tour-runs', { shift_id: shift.id, route_id: route.id });
   await openShift(shift);
 
-  await pressButton('Start break');
+  await pressControl('Start break');
 
   expect(await screen.findByText('Your tour is still running')).toBeOnTheScreen();
 });

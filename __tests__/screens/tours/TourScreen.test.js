@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { createCompany } from '../../support/server';
 import { waitUntil } from '../../support/waitUntil';
@@ -8,16 +9,12 @@ let guard;
 let tour;
 let qrCodes;
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 function openTour(prepare) {
   return renderApp({ account: guard, route: 'Tour', prepare });
 }
 
 async function scanQrCode(simulator, value) {
-  await pressButton('Scan checkpoint');
+  await pressControl('Scan checkpoint');
   await screen.findByTestId('qr-scanner');
   await act(async () => simulator.presentQrCode(value));
 }
@@ -87,9 +84,9 @@ it('asks before a repeated checkpoint skips another', async () => {
 it('records why a checkpoint cannot be scanned', async () => {
   await openTour();
 
-  await pressButton("Can't scan");
-  await pressButton('No access');
-  await pressButton('Skip checkpoint');
+  await pressControl("Can't scan");
+  await pressControl('No access');
+  await pressControl('Skip checkpoint');
 
   expect((await waitForFirstStep()).skip.reason).toBe('No access');
 });
@@ -97,7 +94,7 @@ it('records why a checkpoint cannot be scanned', async () => {
 it('explains a denied camera', async () => {
   await openTour(({ simulator }) => simulator.setPermission('camera', 'denied'));
 
-  await pressButton('Scan checkpoint');
+  await pressControl('Scan checkpoint');
 
   expect(await screen.findByText('Allow the camera to scan QR codes')).toBeOnTheScreen();
 });
