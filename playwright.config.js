@@ -1,4 +1,5 @@
 const { existsSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { defineConfig } = require('@playwright/test');
@@ -17,7 +18,8 @@ function findChromium() {
 module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   forbidOnly: Boolean(process.env.CI),
-  workers: '50%',
+  // A worker keeps a browser and a server busy, but also waits for the app's timers.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -38,7 +40,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
     { name: 'bench', testDir: 'bench', workers: 1, timeout: 300_000 },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { isSeeded: true } },
   ],
 });

@@ -6,6 +6,10 @@ const ASYNC_TIMEOUT_MS = 15_000;
 
 Object.assign(globalThis, globalThis.nodeGlobals);
 
+// The tests and the app follow the server's clock, so that no result depends on the real date.
+const getRealTime = Date.now;
+Date.now = () => getRealTime() + Number(process.env.TEST_CLOCK_OFFSET_MS);
+
 configure({ asyncUtilTimeout: ASYNC_TIMEOUT_MS });
 
 // Responses and socket events from the real server arrive at any time, outside `act`.

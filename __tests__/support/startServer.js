@@ -2,7 +2,11 @@ const { spawn } = require('node:child_process');
 const path = require('node:path');
 const readline = require('node:readline');
 
+const axios = require('axios');
+
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
+// A Monday morning, before the shifts that the tests plan for the current week.
+const START_TIME = '2026-11-09T06:00+01:00';
 
 /** Starts one in-memory server for the whole run. Each test creates its own company in it. */
 module.exports = async function startServer() {
@@ -20,4 +24,7 @@ module.exports = async function startServer() {
       if (match) resolve(match[1]);
     });
   });
+
+  process.env.TEST_CLOCK_OFFSET_MS = Date.parse(START_TIME) - Date.now();
+  await axios.put(`${process.env.TEST_API_URL}/dev/clock`, { current_time: START_TIME });
 };

@@ -10,16 +10,21 @@ const INSTALL_COMMAND =
 /**
  * Starts `python -m dev` and resolves once it listens. Port 0 picks a free port.
  *
- * @param {{ rootDirectory: string, port?: number, onOutput?: (text: string) => void }} options
+ * @param {object} options
+ * @param {string} options.rootDirectory
+ * @param {number} [options.port]
+ * @param {boolean} [options.isSeeded] Whether the server starts with the sample companies.
+ * @param {(text: string) => void} [options.onOutput]
  */
-export async function startInMemoryServer({ rootDirectory, port = 0, onOutput }) {
+export async function startInMemoryServer({ rootDirectory, port = 0, isSeeded = true, onOutput }) {
   const serverDirectory = path.join(rootDirectory, 'server');
   const pythonPath = path.join(serverDirectory, PYTHON_PATH);
   if (!existsSync(pythonPath)) {
     throw new Error(`The server's packages are not installed. Run:\n\n  ${INSTALL_COMMAND}\n`);
   }
 
-  const child = spawn(pythonPath, ['-u', '-m', 'dev', '--port', String(port)], {
+  const seedOption = isSeeded ? '--seed' : '--no-seed';
+  const child = spawn(pythonPath, ['-u', '-m', 'dev', '--port', String(port), seedOption], {
     cwd: serverDirectory,
     stdio: ['ignore', 'pipe', 'pipe'],
   });

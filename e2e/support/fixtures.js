@@ -6,19 +6,25 @@ import { launchPhone } from './phone';
 import { createServerClient } from './serverClient';
 
 const SERVER_START_TIMEOUT_MS = 120_000;
+const START_TIME = '2026-11-09T10:00+01:00';
 
 export const test = baseTest.extend({
+  /** Whether the project's server starts with the sample companies. */
+  isSeeded: [false, { scope: 'worker', option: true }],
+
   serverUrl: [
-    async ({}, use) => {
+    async ({ isSeeded }, use) => {
       const { startInMemoryServer } = await import('../../dev/scripts/inMemoryServer.mjs');
-      const { url, stop } = await startInMemoryServer({ rootDirectory: ROOT_DIRECTORY });
+      const { url, stop } = await startInMemoryServer({ rootDirectory: ROOT_DIRECTORY, isSeeded });
+      // The sample data is relative to the real time.
+      if (!isSeeded) await createServerClient(url).put('/dev/clock', { current_time: START_TIME });
       await use(url);
       await stop();
     },
     { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
   ],
 
-  /** The worker's seeded server. Its clock is put back after each test. */
+  /** The worker's server. Its clock is put back after each test. */
   server: async ({ serverUrl }, use) => {
     const server = createServerClient(serverUrl);
     const clockOffsetMs = (await server.getTime()) - Date.now();
