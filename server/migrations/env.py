@@ -2,7 +2,7 @@
 
 from alembic import context
 from flask import current_app
-from sqlalchemy import Connection, TypeDecorator
+from sqlalchemy import Connection, Interval, TypeDecorator
 
 from watchpost.core.database import db
 from watchpost.core.models import Base
@@ -10,7 +10,8 @@ from watchpost.core.models import Base
 
 def render_item(kind: str, item: object, _context: object) -> str | bool:
     """Writes a custom type as its SQL type, so that a migration imports no application code."""
-    if kind == "type" and isinstance(item, TypeDecorator):
+    # Interval decorates DateTime for SQLite only. PostgreSQL has a type of its own for it.
+    if kind == "type" and isinstance(item, TypeDecorator) and not isinstance(item, Interval):
         return f"sa.{item.impl!r}"
     return False
 

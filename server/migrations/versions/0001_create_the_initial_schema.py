@@ -1719,10 +1719,10 @@ def upgrade() -> None:
         sa.Column("guard_id", sa.Uuid(), nullable=True),
         sa.Column("site_id", sa.Uuid(), nullable=False),
         sa.Column("time_entry_id", sa.Uuid(), nullable=True),
-        sa.Column("planned", sa.DateTime(), nullable=False),
-        sa.Column("worked", sa.DateTime(), nullable=False),
-        sa.Column("breaks", sa.DateTime(), nullable=False),
-        sa.Column("overtime", sa.DateTime(), nullable=False),
+        sa.Column("planned", sa.Interval(), nullable=False),
+        sa.Column("worked", sa.Interval(), nullable=False),
+        sa.Column("breaks", sa.Interval(), nullable=False),
+        sa.Column("overtime", sa.Interval(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_approved_segments_company_id")
         ),
