@@ -17,6 +17,6 @@ it("narrows the planner's list to a status", async () => {
   await pressControl('Closed', 'radio');
   await pressControl('Show results');
 
-  await waitFor(() => expect(screen.queryByText('Damage · #1')).toBeNull());
-  expect(screen.getByText('Fire · #2')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Damage · #1')).not.toBeOnTheScreen());
+  expect(await screen.findByText('Fire · #2')).toBeOnTheScreen();
 });

@@ -34,8 +34,14 @@ def arrange_guard(company):
     return Call((company.guard.id,))
 
 
+def arrange_job_run(company):
+    """No scheduler runs in a test, and the check fails 30 s after the last run."""
+    company.app.extensions["job_runner"].run_all_jobs()
+    return Call()
+
+
 ACCESS_RULES = [
-    AccessRule("GET /health", PUBLIC),
+    AccessRule("GET /health", PUBLIC, arrange_job_run),
     AccessRule("GET /openapi.json", PUBLIC),
     AccessRule("GET /sign-in", PUBLIC),
     AccessRule("GET /invite", PUBLIC),

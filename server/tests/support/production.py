@@ -12,7 +12,8 @@ from pathlib import Path
 
 import requests
 import socketio
-from flask import Response
+from werkzeug.datastructures import Headers
+from werkzeug.test import TestResponse
 
 from tests.support.http import UserClient
 from tests.support.local_servers import LOOPBACK, find_free_port
@@ -112,7 +113,8 @@ class RemoteClient(UserClient):
         response = requests.request(
             method, self._url + path, headers=headers, params=query_string, timeout=30, **options
         )
-        return Response(response.content, response.status_code, dict(response.headers))
+        response_headers = Headers(response.headers.items())
+        return TestResponse([response.content], response.status_code, response_headers, None)
 
     @contextmanager
     def record_events(self):
