@@ -25,12 +25,12 @@ export function findShiftRequest(requests, shiftId) {
 /** Lists what speaks for a candidate. A conflict ends the checks, so nothing else is known then. */
 export function listMerits(replacement, requiresLicence) {
   if (replacement.has_conflict) return [];
-  const lacks = (...codes) => !replacement.findings.some(({ code }) => codes.includes(code));
+  const hasNoFinding = (...codes) => !replacement.findings.some(({ code }) => codes.includes(code));
   return [
-    lacks('unavailable') && 'free',
-    requiresLicence && lacks('licence_missing', 'licence_expired') && 'licensed',
-    lacks('short_rest') && 'rested',
-    lacks('weekly_hours') && 'withinHours',
+    hasNoFinding('unavailable') && 'free',
+    requiresLicence && hasNoFinding('licence_missing', 'licence_expired') && 'licensed',
+    hasNoFinding('short_rest') && 'rested',
+    hasNoFinding('weekly_hours') && 'withinHours',
     replacement.site_shift_count > 0 && 'knowsSite',
   ].filter(Boolean);
 }

@@ -44,7 +44,7 @@ function measureAxis(date, timeZone, viewportWidth, fontScale) {
     stepWidth: STEP_MS * pointsPerMs,
     getX,
     getStepStart: (x) => startMs + Math.floor((x - labelWidth) / pointsPerMs / STEP_MS) * STEP_MS,
-    overlaps: (start, end) => toEpochMs(start) < endMs && toEpochMs(end) > startMs,
+    overlapsInterval: (start, end) => toEpochMs(start) < endMs && toEpochMs(end) > startMs,
     getFrame: (start, end, trackIndex) => ({
       x: getX(start) + 1,
       y: LANE_PADDING + trackIndex * (blockHeight + BLOCK_GAP),
@@ -73,7 +73,7 @@ function createLane(guard, shifts, leaveRequests, { axis, siteNames, timeZone })
     })),
   ];
   const items = intervals
-    .filter(({ start, end }) => axis.overlaps(start, end))
+    .filter(({ start, end }) => axis.overlapsInterval(start, end))
     .sort((a, b) => toEpochMs(a.start) - toEpochMs(b.start))
     .map(({ shift, leave, start, end }) => ({ shift, leave, frame: allocateFrame(start, end) }));
   return {
@@ -122,7 +122,7 @@ export function createDayLayout({ schedule, date, openedAt, timeZone, viewportWi
     ),
   );
 
-  function propose(row, fields, startMs, endMs) {
+  function createProposal(row, fields, startMs, endMs) {
     const frame = axis.getFrame(startMs, endMs, 0);
     const times = { start_at: toTimestamp(startMs), end_at: toTimestamp(endMs) };
     return {
@@ -133,7 +133,12 @@ export function createDayLayout({ schedule, date, openedAt, timeZone, viewportWi
 
   function proposeMove({ shift }, { rowIndex, stepCount }) {
     const moveInstant = (instant) => toEpochMs(instant) + stepCount * STEP_MS;
-    return propose(rows[rowIndex], shift, moveInstant(shift.start_at), moveInstant(shift.end_at));
+    return createProposal(
+      rows[rowIndex],
+      shift,
+      moveInstant(shift.start_at),
+      moveInstant(shift.end_at),
+    );
   }
 
   /** The drag spans the shift. Its site is known only if a single site is showing. */
@@ -142,7 +147,7 @@ export function createDayLayout({ schedule, date, openedAt, timeZone, viewportWi
     const draggedMs = stepCount === 0 ? DEFAULT_DURATION_MS : stepCount * STEP_MS;
     const otherMs = originMs + clamp(draggedMs, -MAX_DURATION_MS, MAX_DURATION_MS);
     const fields = { site_id: schedule.sites.length === 1 ? schedule.sites[0].id : null };
-    return propose(row, fields, Math.min(originMs, otherMs), Math.max(originMs, otherMs));
+    return createProposal(row, fields, Math.min(originMs, otherMs), Math.max(originMs, otherMs));
   }
 
   const ticks = listTicks(date, axis, timeZone);

@@ -13,26 +13,26 @@ export function startsInRange(shift, range) {
 
 /** Returns the entries of `fields` that differ from `shift`. Instants compare by value. */
 export function getChangedFields(shift, fields) {
-  const normalize = (name, value) => (name.endsWith('_at') ? toEpochMs(value) : value);
+  const normalizeValue = (name, value) => (name.endsWith('_at') ? toEpochMs(value) : value);
   return Object.fromEntries(
     Object.entries(fields).filter(
-      ([name, value]) => normalize(name, value) !== normalize(name, shift[name]),
+      ([name, value]) => normalizeValue(name, value) !== normalizeValue(name, shift[name]),
     ),
   );
 }
 
 /** Narrows the sites, guards and shifts of a schedule. A filter that is null matches everything. */
 export function filterSchedule(schedule, filters) {
-  const matches = (name, value) => filters[name] === null || filters[name] === value;
+  const matchesFilter = (name, value) => filters[name] === null || filters[name] === value;
   const sites = schedule.sites.filter(
-    (site) => matches('client_id', site.client_id) && matches('site_id', site.id),
+    (site) => matchesFilter('client_id', site.client_id) && matchesFilter('site_id', site.id),
   );
   const siteIds = new Set(sites.map((site) => site.id));
   return {
     sites,
-    guards: schedule.guards.filter((guard) => matches('guard_id', guard.id)),
+    guards: schedule.guards.filter((guard) => matchesFilter('guard_id', guard.id)),
     shifts: schedule.shifts.filter(
-      (shift) => siteIds.has(shift.site_id) && matches('guard_id', shift.guard_id),
+      (shift) => siteIds.has(shift.site_id) && matchesFilter('guard_id', shift.guard_id),
     ),
     leave: schedule.leave,
   };

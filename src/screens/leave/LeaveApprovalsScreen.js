@@ -64,7 +64,7 @@ export function LeaveApprovalsScreen() {
               <ApprovalCard
                 key={request.id}
                 request={request}
-                onApprove={() => approvals.approve(request)}
+                onApprove={() => approvals.approveRequest(request)}
                 onReject={() => setRequestToReject(request)}
               />
             )}
@@ -84,7 +84,7 @@ export function LeaveApprovalsScreen() {
       {requestToReject && (
         <RejectionSheet
           request={requestToReject}
-          onSubmit={approvals.reject}
+          onSubmit={approvals.rejectRequest}
           onClose={() => setRequestToReject(null)}
         />
       )}

@@ -22,14 +22,14 @@ export function useLeaveApprovals() {
   const [decideRequest] = useDecideLeaveRequestMutation();
   const [revokeApproval] = useRevokeLeaveApprovalMutation();
 
-  function approve(request) {
+  function approveRequest(request) {
     const args = { leaveRequestId: request.id, body: { status: 'approved' } };
     return runAction(() => decideRequest(args).unwrap(), {
       successMessage: t('leave.approvals.approved', { name: request.guard_name }),
     });
   }
 
-  async function reject(reason) {
+  async function rejectRequest(reason) {
     const { id: leaveRequestId, status, guard_name: name } = requestToReject;
     const body = { decision_reason: reason };
     if (status === 'approved') {
@@ -46,9 +46,9 @@ export function useLeaveApprovals() {
     // The other segment's requests must not show while this one loads.
     query: { ...query, data: query.currentData },
     pendingCount: usePendingLeaveCount(),
-    approve,
+    approveRequest,
     requestToReject,
     setRequestToReject,
-    reject,
+    rejectRequest,
   };
 }

@@ -90,7 +90,7 @@ export function ScheduleScreen() {
         {() => <ScheduleContent state={state} />}
       </QueryState>
       {bulkResult.result && (
-        <BulkResultSheet result={bulkResult.result} onClose={bulkResult.dismiss} />
+        <BulkResultSheet result={bulkResult.result} onClose={bulkResult.dismissResult} />
       )}
     </Screen>
   );

@@ -10,7 +10,7 @@ export function useBulkResult(onDone) {
   const showToast = useToast();
   const [result, setResult] = useState(null);
 
-  function report(message, problems = []) {
+  function reportResult(message, problems = []) {
     if (problems.length > 0) {
       setResult({ message, problems });
       return;
@@ -19,10 +19,10 @@ export function useBulkResult(onDone) {
     onDone?.();
   }
 
-  function dismiss() {
+  function dismissResult() {
     setResult(null);
     onDone?.();
   }
 
-  return { result, report, dismiss };
+  return { result, reportResult, dismissResult };
 }

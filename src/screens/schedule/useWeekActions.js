@@ -28,7 +28,7 @@ export function useWeekActions({ week, date, filters, visibleSchedule, summary, 
     await runAction(async () => {
       const body = { ...filters, week_start: getWeekStart(0) };
       const result = await publishWeek({ body }).unwrap();
-      bulkResult.report(
+      bulkResult.reportResult(
         t('schedule.bulk.published', { count: result.shift_count }),
         result.problems,
       );
@@ -45,7 +45,7 @@ export function useWeekActions({ week, date, filters, visibleSchedule, summary, 
       };
       const { shift_count: count, problems } = await copyWeek({ body }).unwrap();
       moveByWeeks(sourceOffset + 1);
-      bulkResult.report(
+      bulkResult.reportResult(
         count === 0 ? t('schedule.bulk.nothingCopied') : t('schedule.bulk.copied', { count }),
         problems,
       );

@@ -8,7 +8,7 @@ export function useConfirmArchive() {
   const confirm = useConfirm();
   const runAction = useRunAction();
 
-  return async function confirmArchive({ name, message, loadImpact, archive }) {
+  return async function confirmArchive({ name, message, loadImpact, sendRequest }) {
     let shiftCount;
     const isLoaded = await runAction(async () => {
       shiftCount = (await loadImpact()).future_shift_count;
@@ -26,6 +26,6 @@ export function useConfirmArchive() {
       isDestructive: true,
     });
     if (isConfirmed)
-      await runAction(archive, { successMessage: t('sites.archive.done', { name }) });
+      await runAction(sendRequest, { successMessage: t('sites.archive.done', { name }) });
   };
 }

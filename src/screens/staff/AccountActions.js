@@ -11,7 +11,7 @@ import { useAccountActions } from './useAccountActions';
 export function AccountActions({ user }) {
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
-  const { deactivate, reactivate, resendInvitation } = useAccountActions(user);
+  const { deactivateUser, reactivateUser, resendInvitation } = useAccountActions(user);
   const [isDeleting, setIsDeleting] = useState(false);
 
   if (user.active) {
@@ -24,13 +24,13 @@ export function AccountActions({ user }) {
             onPress={resendInvitation}
           />
         )}
-        <Button variant="danger" label={t('staff.deactivate.action')} onPress={deactivate} />
+        <Button variant="danger" label={t('staff.deactivate.action')} onPress={deactivateUser} />
       </Stack>
     );
   }
   return (
     <Stack gap="sm">
-      <Button label={t('staff.reactivate')} onPress={reactivate} />
+      <Button label={t('staff.reactivate')} onPress={reactivateUser} />
       {isAdmin && (
         <Button
           variant="danger"

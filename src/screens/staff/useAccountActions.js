@@ -48,8 +48,8 @@ export function useAccountActions(user) {
   }
 
   return {
-    deactivate: () => runAction(confirmAndDeactivate),
-    reactivate: () =>
+    deactivateUser: () => runAction(confirmAndDeactivate),
+    reactivateUser: () =>
       runAction(() => updateUser({ userId, body: { active: true } }).unwrap(), {
         successMessage: t('staff.reactivated', { name }),
       }),

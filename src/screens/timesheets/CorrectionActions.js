@@ -8,7 +8,7 @@ import { useCorrectionDecision } from './useCorrectionDecision';
 export function CorrectionActions({ correction }) {
   const { t } = useTranslation();
   const [isRejecting, setIsRejecting] = useState(false);
-  const { approve, reject } = useCorrectionDecision(correction);
+  const { approveCorrection, rejectCorrection } = useCorrectionDecision(correction);
   const name = correction.guard_name;
 
   return (
@@ -17,7 +17,7 @@ export function CorrectionActions({ correction }) {
         rejectLabel={t('timesheets.correction.rejectLabel', { name })}
         approveLabel={t('timesheets.correction.approveLabel', { name })}
         onReject={() => setIsRejecting(true)}
-        onApprove={approve}
+        onApprove={approveCorrection}
       />
       {isRejecting && (
         <ReasonSheet
@@ -26,7 +26,7 @@ export function CorrectionActions({ correction }) {
           label={t('timesheets.optionalReason')}
           hint={t('timesheets.reasonHint')}
           submitLabel={t('timesheets.correction.rejectRequest')}
-          onSubmit={reject}
+          onSubmit={rejectCorrection}
           onClose={() => setIsRejecting(false)}
         />
       )}

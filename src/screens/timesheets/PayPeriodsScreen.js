@@ -117,7 +117,7 @@ export function PayPeriodsScreen() {
           label={t('timesheets.reason')}
           hint={t('timesheets.periods.reopenHint')}
           submitLabel={t('timesheets.periods.reopenPeriod')}
-          onSubmit={periods.reopen}
+          onSubmit={periods.reopenSelectedPeriod}
           onClose={() => setPeriodToReopen(null)}
         />
       )}

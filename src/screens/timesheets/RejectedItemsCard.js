@@ -50,7 +50,7 @@ function RejectedItemRow({ item, onDismiss }) {
 /** One guard's rejected items, in the order in which the phone sent them. */
 export function RejectedItemsCard({ group: { name, items }, canDecide }) {
   const { t } = useTranslation();
-  const { apply, dismiss } = useRejectedItemActions();
+  const { applyItems, dismissItems } = useRejectedItemActions();
   const [isExpanded, setIsExpanded] = useState(false);
   const listedItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
   const count = items.length;
@@ -67,7 +67,7 @@ export function RejectedItemsCard({ group: { name, items }, canDecide }) {
           <Divider />
           <RejectedItemRow
             item={item}
-            onDismiss={canDecide && count > 1 ? () => dismiss([item]) : undefined}
+            onDismiss={canDecide && count > 1 ? () => dismissItems([item]) : undefined}
           />
         </Fragment>
       ))}
@@ -86,13 +86,13 @@ export function RejectedItemsCard({ group: { name, items }, canDecide }) {
             size="small"
             variant="secondary"
             label={t('timesheets.rejected.dismissGroup', { count })}
-            onPress={() => dismiss(items)}
+            onPress={() => dismissItems(items)}
           />
           <Button
             flex
             size="small"
             label={t('timesheets.rejected.apply', { count })}
-            onPress={() => apply(items)}
+            onPress={() => applyItems(items)}
           />
         </Row>
       )}

@@ -8,15 +8,16 @@ export function useCorrectionDecision(correction) {
   const runAction = useRunAction();
   const showToast = useToast();
   const [decideRequest] = useDecideCorrectionRequestMutation();
-  const decide = (body) => decideRequest({ correctionRequestId: correction.id, body }).unwrap();
+  const sendDecision = (body) =>
+    decideRequest({ correctionRequestId: correction.id, body }).unwrap();
 
   return {
-    approve: () =>
-      runAction(() => decide({ status: 'approved' }), {
+    approveCorrection: () =>
+      runAction(() => sendDecision({ status: 'approved' }), {
         successMessage: t('timesheets.correction.statuses.approved'),
       }),
-    async reject(reason) {
-      await decide({ status: 'rejected', decision_reason: reason });
+    async rejectCorrection(reason) {
+      await sendDecision({ status: 'rejected', decision_reason: reason });
       showToast(t('timesheets.correction.statuses.rejected'));
     },
   };

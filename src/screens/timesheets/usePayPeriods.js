@@ -18,7 +18,7 @@ export function usePayPeriods() {
   const [isApproving, setIsApproving] = useState(false);
   const [periodToReopen, setPeriodToReopen] = useState(null);
 
-  async function reopen(reason) {
+  async function reopenSelectedPeriod(reason) {
     await reopenPeriod({ payPeriodId: periodToReopen.id, body: { reason } }).unwrap();
     showToast(t('timesheets.periods.reopened'));
   }
@@ -30,6 +30,6 @@ export function usePayPeriods() {
     setIsApproving,
     periodToReopen,
     setPeriodToReopen,
-    reopen,
+    reopenSelectedPeriod,
   };
 }

@@ -17,11 +17,11 @@ export function useRejectedItemActions() {
   const confirm = useConfirm();
   const runAction = useRunAction();
   const showToast = useToast();
-  const [applyItems] = useApplyRejectedItemsMutation();
-  const [dismissItems] = useDismissRejectedItemsMutation();
+  const [sendApplication] = useApplyRejectedItemsMutation();
+  const [sendDismissal] = useDismissRejectedItemsMutation();
 
   async function applyAndReport(items) {
-    const { applied_count: count, failures } = await applyItems(createArgs(items)).unwrap();
+    const { applied_count: count, failures } = await sendApplication(createArgs(items)).unwrap();
     if (failures.length === 0) {
       showToast(t('timesheets.rejected.applied', { count }));
     } else {
@@ -39,10 +39,13 @@ export function useRejectedItemActions() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await runAction(() => dismissItems(createArgs(items)).unwrap(), {
+    await runAction(() => sendDismissal(createArgs(items)).unwrap(), {
       successMessage: t('timesheets.rejected.dismissed', { count }),
     });
   }
 
-  return { apply: (items) => runAction(() => applyAndReport(items)), dismiss: confirmAndDismiss };
+  return {
+    applyItems: (items) => runAction(() => applyAndReport(items)),
+    dismissItems: confirmAndDismiss,
+  };
 }

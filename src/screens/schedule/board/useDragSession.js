@@ -12,7 +12,7 @@ export function useDragSession({ layout, onLiftShift, onMoveShift, onAddShifts }
   // A short drag can end before its start has rendered.
   const originRef = useRef(null);
 
-  function propose(origin, cell) {
+  function createProposal(origin, cell) {
     // A live update can remove rows during the drag.
     const rowIndex = Math.min(cell.rowIndex, layout.rows.length - 1);
     return origin.block
@@ -22,7 +22,7 @@ export function useDragSession({ layout, onLiftShift, onMoveShift, onAddShifts }
 
   function onCellChange(cell) {
     const origin = originRef.current;
-    if (origin) setDrag({ origin, proposal: propose(origin, cell) });
+    if (origin) setDrag({ origin, proposal: createProposal(origin, cell) });
   }
 
   function onStart(point, cell) {
@@ -41,7 +41,7 @@ export function useDragSession({ layout, onLiftShift, onMoveShift, onAddShifts }
     originRef.current = null;
     setDrag(null);
     if (!origin || !cell) return;
-    const { shifts } = propose(origin, cell);
+    const { shifts } = createProposal(origin, cell);
     if (origin.block) {
       onMoveShift(origin.block.shift, shifts[0]);
     } else {

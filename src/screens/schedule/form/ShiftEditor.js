@@ -75,7 +75,7 @@ export function ShiftEditor({ shift, initialValues, reloadShift }) {
             shift={shift}
             guard={schedule.guards.find(({ id }) => id === shift.guard_id)}
             form={form}
-            onResult={bulkResult.report}
+            onResult={bulkResult.reportResult}
           >
             {fields}
           </StoredShiftSections>
@@ -95,7 +95,7 @@ export function ShiftEditor({ shift, initialValues, reloadShift }) {
         {(schedule) => (hasSites ? renderFields(schedule) : <NoSitesState />)}
       </QueryState>
       {bulkResult.result && (
-        <BulkResultSheet result={bulkResult.result} onClose={bulkResult.dismiss} />
+        <BulkResultSheet result={bulkResult.result} onClose={bulkResult.dismissResult} />
       )}
     </Screen>
   );

@@ -12,7 +12,11 @@ import { useShiftActions } from './useShiftActions';
 export function StoredShiftSections({ shift, guard, form, onResult, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { staffingActions, removalActions } = useShiftActions({ shift, form, report: onResult });
+  const { staffingActions, removalActions } = useShiftActions({
+    shift,
+    form,
+    reportResult: onResult,
+  });
 
   return (
     <>

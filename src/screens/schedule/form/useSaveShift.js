@@ -13,8 +13,8 @@ import { getChangedFields } from '../../../lib/schedule/shifts';
 
 const getRepetition = (values) => ({ weekdays: values.weekdays, until_date: values.until_date });
 
-/** Returns `saveShift(values)`, which passes its outcome to `report(message, problems)`. */
-export function useSaveShift(report) {
+/** Returns `saveShift(values)`, which passes its outcome to `reportResult(message, problems)`. */
+export function useSaveShift(reportResult) {
   const { t } = useTranslation();
   const { timeZone } = useFormat();
   const [createShift] = useCreateShiftMutation();
@@ -25,15 +25,15 @@ export function useSaveShift(report) {
 
   function reportSavedShift({ status, storedShift }) {
     if (status === 'draft') {
-      report(t('schedule.form.draftSaved'));
+      reportResult(t('schedule.form.draftSaved'));
     } else {
       const wasPublished = storedShift && storedShift.status !== 'draft';
-      report(wasPublished ? t('schedule.form.saved') : t('schedule.form.published'));
+      reportResult(wasPublished ? t('schedule.form.saved') : t('schedule.form.published'));
     }
   }
 
   function reportAddedShifts(result) {
-    report(t('schedule.bulk.added', { count: result.shift_count }), result.problems);
+    reportResult(t('schedule.bulk.added', { count: result.shift_count }), result.problems);
   }
 
   async function saveNewShift(values) {
@@ -53,7 +53,7 @@ export function useSaveShift(report) {
     const body = { ...changes, expected_updated_at: updatedAt };
     if (values.appliesToFollowing) {
       const result = await updateShiftSeries({ shiftId, body }).unwrap();
-      report(t('schedule.bulk.changed', { count: result.shift_count }), result.problems);
+      reportResult(t('schedule.bulk.changed', { count: result.shift_count }), result.problems);
       return;
     }
     await updateShift({ shiftId, body }).unwrap();

@@ -13,7 +13,7 @@ import { hasStarted } from '../../../lib/schedule/shifts';
 import { MINUTE_MS, toEpochMs } from '../../../lib/time';
 
 /** Returns the commands that the stored shift allows, as props of a ListItem. */
-export function useShiftActions({ shift, form, report }) {
+export function useShiftActions({ shift, form, reportResult }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -47,17 +47,17 @@ export function useShiftActions({ shift, form, report }) {
 
   async function cancelShift() {
     await updateShift({ shiftId, body: cancellation }).unwrap();
-    report(t('schedule.bulk.cancelled', { count: 1 }));
+    reportResult(t('schedule.bulk.cancelled', { count: 1 }));
   }
 
   async function cancelFollowing() {
     const result = await updateShiftSeries({ shiftId, body: cancellation }).unwrap();
-    report(t('schedule.bulk.cancelled', { count: result.shift_count }), result.problems);
+    reportResult(t('schedule.bulk.cancelled', { count: result.shift_count }), result.problems);
   }
 
   async function deleteDraft() {
     await deleteShift({ shiftId }).unwrap();
-    report(t('schedule.commands.delete.done'));
+    reportResult(t('schedule.commands.delete.done'));
   }
 
   async function handOver() {

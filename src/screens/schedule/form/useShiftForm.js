@@ -34,7 +34,7 @@ export function useShiftForm({ shift, initialValues, reloadShift }) {
   const { timeZone, getToday } = useFormat();
   const [isStale, setIsStale] = useState(false);
   const bulkResult = useBulkResult(() => navigation.goBack());
-  const saveShift = useSaveShift(bulkResult.report);
+  const saveShift = useSaveShift(bulkResult.reportResult);
 
   const form = useAppForm({
     schema: shiftSchema,

@@ -8,12 +8,14 @@ import { useCheckpointDetail } from './useCheckpointDetail';
 
 export function CheckpointDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { query, checkpoint, site, reactivate, remove } = useCheckpointDetail(route.params);
+  const { query, checkpoint, site, reactivateCheckpoint, removeCheckpoint } = useCheckpointDetail(
+    route.params,
+  );
   const { siteId, checkpointId, isNew } = route.params;
 
   function renderFooter() {
     if (!checkpoint.active) {
-      return <Button label={t('sites.checkpoint.reactivate')} onPress={reactivate} />;
+      return <Button label={t('sites.checkpoint.reactivate')} onPress={reactivateCheckpoint} />;
     }
     const addNextCheckpoint = () => navigation.replace('CheckpointForm', { siteId });
     return (
@@ -62,7 +64,7 @@ export function CheckpointDetailScreen({ navigation, route }) {
                 variant="danger"
                 icon="trash-outline"
                 label={t('sites.checkpoint.delete')}
-                onPress={remove}
+                onPress={removeCheckpoint}
               />
             )}
           </>

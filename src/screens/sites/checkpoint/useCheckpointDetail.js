@@ -29,7 +29,7 @@ export function useCheckpointDetail({ siteId, checkpointId }) {
     .map((route) => route.name);
   const isOnRoute = routeNames.length > 0;
 
-  function reactivate() {
+  function reactivateCheckpoint() {
     return runAction(() => updateCheckpoint({ checkpointId, body: { active: true } }).unwrap(), {
       successMessage: t('sites.checkpoint.reactivated'),
     });
@@ -51,7 +51,7 @@ export function useCheckpointDetail({ siteId, checkpointId }) {
     return confirm({ ...texts, isDestructive: true });
   }
 
-  async function remove() {
+  async function removeCheckpoint() {
     if (!(await confirmRemoval())) return;
     const isRemoved = await runAction(() => deleteCheckpoint({ checkpointId }).unwrap(), {
       successMessage: isOnRoute ? t('sites.checkpoint.deactivated') : t('sites.checkpoint.removed'),
@@ -59,5 +59,5 @@ export function useCheckpointDetail({ siteId, checkpointId }) {
     if (isRemoved) navigation.goBack();
   }
 
-  return { query, checkpoint, site, reactivate, remove };
+  return { query, checkpoint, site, reactivateCheckpoint, removeCheckpoint };
 }

@@ -9,7 +9,9 @@ import { useClientDetail } from './useClientDetail';
 
 export function ClientDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { query, client, saveChanges, archive, restore } = useClientDetail(route.params.clientId);
+  const { query, client, saveChanges, confirmAndArchive, restoreClient } = useClientDetail(
+    route.params.clientId,
+  );
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -25,7 +27,9 @@ export function ClientDetailScreen({ route }) {
           />
         )
       }
-      footer={client?.archived && <Button label={t('sites.client.restore')} onPress={restore} />}
+      footer={
+        client?.archived && <Button label={t('sites.client.restore')} onPress={restoreClient} />
+      }
       isRefreshing={query.isRefreshing}
       onRefresh={query.refetch}
     >
@@ -49,7 +53,7 @@ export function ClientDetailScreen({ route }) {
                   variant="danger"
                   icon="archive-outline"
                   label={t('sites.client.archive')}
-                  onPress={archive}
+                  onPress={confirmAndArchive}
                 />
               </>
             )}

@@ -30,18 +30,18 @@ export function useClientDetail(clientId) {
     return runAction(() => updateClient({ clientId, body }).unwrap(), { successMessage });
   }
 
-  function archive() {
+  function confirmAndArchive() {
     return confirmArchive({
       name: client.name,
       message: t('sites.client.archiveMessage'),
       loadImpact: () => loadArchiveImpact({ clientId }).unwrap(),
-      archive: () => archiveClient({ clientId }).unwrap(),
+      sendRequest: () => archiveClient({ clientId }).unwrap(),
     });
   }
 
-  function restore() {
+  function restoreClient() {
     return saveChanges({ archived: false }, t('sites.archive.restored', { name: client.name }));
   }
 
-  return { query, client, saveChanges, archive, restore };
+  return { query, client, saveChanges, confirmAndArchive, restoreClient };
 }

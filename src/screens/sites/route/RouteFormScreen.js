@@ -18,7 +18,7 @@ import { useRouteForm } from './useRouteForm';
 
 function RouteForm({ title, site, patrolRoute, checkpoints }) {
   const { t } = useTranslation();
-  const { form, remove } = useRouteForm({ site, patrolRoute });
+  const { form, removeRoute } = useRouteForm({ site, patrolRoute });
 
   return (
     <Screen
@@ -45,7 +45,7 @@ function RouteForm({ title, site, patrolRoute, checkpoints }) {
             variant="danger"
             icon="trash-outline"
             label={t('sites.route.delete')}
-            onPress={remove}
+            onPress={removeRoute}
           />
         )}
       </Form>

@@ -42,7 +42,7 @@ export function useRouteForm({ site, patrolRoute }) {
     onSubmit: saveRoute,
   });
 
-  async function remove() {
+  async function removeRoute() {
     const isConfirmed = await confirm({
       title: t('sites.deleteTitle', { name: patrolRoute.name }),
       message: t('sites.route.deleteMessage'),
@@ -58,5 +58,5 @@ export function useRouteForm({ site, patrolRoute }) {
     if (isDeleted) navigation.goBack();
   }
 
-  return { form, remove };
+  return { form, removeRoute };
 }

@@ -10,7 +10,7 @@ import { useSiteDetail } from './useSiteDetail';
 export function SiteDetailScreen({ navigation, route }) {
   const { siteId } = route.params;
   const { t } = useTranslation();
-  const { query, site, client, isArchived, archive, restore } = useSiteDetail(siteId);
+  const { query, site, client, isArchived, confirmAndArchive, restoreSite } = useSiteDetail(siteId);
   const openForm = () => navigation.navigate('SiteForm', { siteId });
 
   return (
@@ -27,7 +27,7 @@ export function SiteDetailScreen({ navigation, route }) {
           />
         )
       }
-      footer={site?.archived && <Button label={t('sites.site.restore')} onPress={restore} />}
+      footer={site?.archived && <Button label={t('sites.site.restore')} onPress={restoreSite} />}
       isRefreshing={query.isRefreshing}
       onRefresh={query.refetch}
     >
@@ -51,7 +51,7 @@ export function SiteDetailScreen({ navigation, route }) {
                 variant="danger"
                 icon="archive-outline"
                 label={t('sites.site.archive')}
-                onPress={archive}
+                onPress={confirmAndArchive}
               />
             )}
           </>

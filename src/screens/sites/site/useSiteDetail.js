@@ -31,21 +31,21 @@ export function useSiteDetail(siteId) {
   });
   const { data: client } = useGetClientQuery({ clientId: site?.client_id }, { skip: !site });
 
-  function archive() {
+  function confirmAndArchive() {
     return confirmArchive({
       name: site.name,
       message: t('sites.site.archiveMessage'),
       loadImpact: () => loadArchiveImpact({ siteId }).unwrap(),
-      archive: () => archiveSite({ siteId }).unwrap(),
+      sendRequest: () => archiveSite({ siteId }).unwrap(),
     });
   }
 
-  function restore() {
+  function restoreSite() {
     return runAction(() => updateSite({ siteId, body: { archived: false } }).unwrap(), {
       successMessage: t('sites.archive.restored', { name: site.name }),
     });
   }
 
   const isArchived = Boolean(site?.archived || client?.archived);
-  return { query, site, client, isArchived, archive, restore };
+  return { query, site, client, isArchived, confirmAndArchive, restoreSite };
 }
