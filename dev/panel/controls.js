@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
 
-/** The simulator is always dark gray, so that nobody takes it for a part of the app. */
+/** The simulator is always dark gray, to distinguish it from the app. */
 export const PANEL_COLORS = {
   background: '#17191F',
   surface: '#262A33',

@@ -41,7 +41,6 @@ export { VirtualList } from './lists/VirtualList';
 
 export { ActionSheet } from './overlays/ActionSheet';
 export { useConfirm, useHideToast, useToast } from './overlays/overlayContexts';
-export { OverlayHost } from './overlays/OverlayHost';
 export { TopLayer } from './overlays/layers';
 export { OverlayProvider } from './overlays/OverlayProvider';
 export { SelectSheet } from './overlays/SelectSheet';

@@ -66,7 +66,7 @@ def test_handover_does_not_postpone_the_tour(
     push_log.assert_pushed("missed_tour", supervisor)
 
 
-def test_site_with_nobody_on_duty_raises_nothing(guard, entry_id, push_log, advance_time):
+def test_site_with_no_guard_on_duty_raises_nothing(guard, entry_id, push_log, advance_time):
     guard.apply_item("check_out", time_entry_id=entry_id)
 
     advance_time(hours=3)

@@ -80,7 +80,7 @@ def test_typing_reaches_joined_member(admin, guard, group):
     assert [event["full_name"] for event in list_events(socket, "typing")] == [admin.full_name]
 
 
-def test_typing_alone_in_group_reaches_nobody(company, admin, guard):
+def test_typing_alone_in_group_reaches_no_socket(company, admin, guard):
     socket, group = guard.connect_socket(), get_group(admin, company.create_site())
 
     admin.connect_socket().emit("typing", {"conversation_id": group["id"]})

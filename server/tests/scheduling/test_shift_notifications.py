@@ -25,7 +25,7 @@ def test_published_shift_notifies_guard(company, pushes):
     assert push["payload"]["body"] == "Harbour Park · Mon 11 Jan, 08:00 – 16:00"
 
 
-def test_draft_notifies_nobody(company, admin, pushes):
+def test_draft_sends_no_push(company, admin, pushes):
     draft = company.create_shift(status="draft")
 
     admin.update_row(f"/shifts/{draft['id']}", status="cancelled")
