@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-export const COMPANY_TIME_ZONE = 'Europe/Berlin';
+const COMPANY_TIME_ZONE = 'Europe/Berlin';
 export const SITE_POSITION = { lat: 53.5438, lng: 9.9912 };
 const PASSWORD = 'correct-horse-battery';
 const CHECKPOINT_NAMES = ['Main gate', 'Loading dock', 'Fuel store'];

@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 
-export { COMPANY_TIME_ZONE, createEmail, SITE_POSITION } from './company';
+export { createEmail, SITE_POSITION } from './company';
 export { getButton, openFromMore } from './controls';
 export { test } from './fixtures';
 export { confirmPicker } from './phone';
