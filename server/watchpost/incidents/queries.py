@@ -3,14 +3,15 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from watchpost.accounts.actor import Actor
 from watchpost.accounts.models import Role, User
 from watchpost.accounts.queries import get_company
+from watchpost.core.database import get_session
 from watchpost.core.errors import NotFoundError
 from watchpost.core.local_time import get_day_start
-from watchpost.core.rows import find_row, get_row, get_rows_by_id, list_rows
+from watchpost.core.rows import find_row, get_row, list_rows
 from watchpost.incidents.models import Incident, IncidentCategory, IncidentPhoto
 from watchpost.incidents.schemas import (
     AnyIncident,
@@ -23,6 +24,13 @@ from watchpost.sites.models import Client, Site
 
 _COLUMN_NAMES = Incident.__table__.columns.keys()
 _NO_DETAILS: dict[str, object] = {"description": None, "photos": [], "thumbnails": []}
+_SELECT_CONTEXT = (
+    select(Incident.id, User.full_name, Site.name, Client)
+    .join(User, User.id == Incident.guard_id)
+    .join(Site, Site.id == Incident.site_id)
+    .join(Client, Client.id == Site.client_id)
+    .where(Incident.id.in_(bindparam("incident_ids", expanding=True)))
+)
 
 
 def can_client_see_details(incident: Incident, client: Client) -> bool:
@@ -84,19 +92,18 @@ def get_photos_by_incident(incident_ids: Collection[UUID]) -> dict[UUID, list[In
 
 
 def serialize_incidents(actor: Actor, incidents: Sequence[Incident]) -> list[AnyIncident]:
-    photos = get_photos_by_incident([incident.id for incident in incidents])
-    guards = get_rows_by_id(User, [incident.guard_id for incident in incidents])
-    sites = get_rows_by_id(Site, [incident.site_id for incident in incidents])
-    clients = get_rows_by_id(Client, [site.client_id for site in sites.values()])
+    incident_ids = [incident.id for incident in incidents]
+    photos = get_photos_by_incident(incident_ids)
+    context_rows = get_session().execute(_SELECT_CONTEXT, {"incident_ids": incident_ids})
+    contexts = {incident_id: context for incident_id, *context in context_rows}
 
     def serialize_incident(incident: Incident) -> AnyIncident:
-        site = sites[incident.site_id]
-        client = clients[site.client_id]
+        guard_name, site_name, client = contexts[incident.id]
         is_released = can_client_see_details(incident, client)
         fields = {name: getattr(incident, name) for name in _COLUMN_NAMES} | {
-            "site_name": site.name,
+            "site_name": site_name,
             "client_name": client.name,
-            "guard_name": guards[incident.guard_id].full_name,
+            "guard_name": guard_name,
             "released": is_released,
             "photos": [photo.path for photo in photos[incident.id]],
             "thumbnails": [photo.thumbnail_path for photo in photos[incident.id]],
