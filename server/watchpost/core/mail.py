@@ -18,14 +18,14 @@ charset.add_charset("utf-8", charset.SHORTEST, charset.QP, "utf-8")
 class _VerifiedConnection(Connection):
     """Flask-Mail's own connection verifies no certificate and has no timeout."""
 
-    def __init__(self, config: Config) -> None:
+    def __init__(self, config: Config, tls_context: ssl.SSLContext) -> None:
         super().__init__(Mail().init_mail({}))  # type: ignore[arg-type]
         self._config = config
+        self._tls_context = tls_context
 
     def configure_host(self) -> smtplib.SMTP:
-        config = self._config
+        config, context = self._config, self._tls_context
         address = (config.smtp_host, config.smtp_port)
-        context = ssl.create_default_context()
         host: smtplib.SMTP
         if config.smtp_security == "tls":
             host = smtplib.SMTP_SSL(*address, timeout=config.smtp_timeout_seconds, context=context)
@@ -41,10 +41,12 @@ class _VerifiedConnection(Connection):
 class SmtpMailer:
     def __init__(self, config: Config) -> None:
         self._config = config
+        # Created once, because loading the root certificates blocks every other request.
+        self._tls_context = ssl.create_default_context()
 
     def send(self, message: MailMessage) -> None:
         try:
-            with _VerifiedConnection(self._config) as connection:
+            with _VerifiedConnection(self._config, self._tls_context) as connection:
                 connection.send(self._build_message(message))
         except OSError as error:
             logger.error("SMTP delivery through host=%s failed: %r", self._config.smtp_host, error)

@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID, uuid4
 from weakref import WeakKeyDictionary
 
+from pydantic import TypeAdapter
 from sqlalchemy import (
     JSON,
     DateTime,
@@ -40,6 +41,9 @@ from sqlalchemy.sql.functions import FunctionElement
 from watchpost.core.clock import get_current_time
 from watchpost.core.database import db, get_company_id, get_transaction
 
+# Pydantic parses UUIDs several times faster than the standard library.
+_UUID_LIST = TypeAdapter(list[UUID])
+
 
 class UtcDateTime(TypeDecorator[datetime]):
     impl = DateTime(timezone=True)
@@ -71,7 +75,7 @@ class UuidList(TypeDecorator[list[UUID]]):
         return None if value is None else [str(item) for item in value]
 
     def process_result_value(self, value: list[str] | None, dialect: Dialect) -> list[UUID] | None:
-        return None if value is None else [UUID(item) for item in value]
+        return None if value is None else _UUID_LIST.validate_python(value)
 
 
 class Base(DeclarativeBase):

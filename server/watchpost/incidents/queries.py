@@ -95,10 +95,10 @@ def serialize_incidents(actor: Actor, incidents: Sequence[Incident]) -> list[Any
     incident_ids = [incident.id for incident in incidents]
     photos = get_photos_by_incident(incident_ids)
     context_rows = get_session().execute(_SELECT_CONTEXT, {"incident_ids": incident_ids})
-    contexts = {incident_id: context for incident_id, *context in context_rows}
+    contexts = {row.id: row for row in context_rows}
 
     def serialize_incident(incident: Incident) -> AnyIncident:
-        guard_name, site_name, client = contexts[incident.id]
+        _id, guard_name, site_name, client = contexts[incident.id]
         is_released = can_client_see_details(incident, client)
         fields = {name: getattr(incident, name) for name in _COLUMN_NAMES} | {
             "site_name": site_name,
