@@ -12,7 +12,7 @@ import { waitUntil } from './waitUntil';
  * Mounts the whole app on a fake phone, and resolves when its first screen is showing.
  *
  * @param {object} [options]
- * @param {object} [options.account] From `createCompany`. Without it, the stored user or nobody.
+ * @param {object} [options.account] From `createCompany`. Without it, the stored user, if any.
  * @param {string} [options.route] A screen to open, with `params`.
  * @param {(phone: { services: object, simulator: object }) => void} [options.prepare] Runs before
  *   the mount.

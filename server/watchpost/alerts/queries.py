@@ -30,7 +30,7 @@ def select_own_alarms(guard_id: UUID) -> Select[Alert]:
 
 
 def find_open_alarm(guard_id: UUID) -> Alert | None:
-    """Returns the guard's latest alarm that nobody has closed."""
+    """Returns the guard's latest alarm that is not closed."""
     statement = select_own_alarms(guard_id).where(IS_UNCLOSED)
     return find_row(statement.order_by(Alert.created_at.desc()))
 

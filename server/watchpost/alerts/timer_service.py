@@ -123,7 +123,7 @@ def _is_duty_required(timer: AlertTimer) -> bool:
 
 
 def _build_alert(timer: AlertTimer) -> Alert | None:
-    """Returns None if the duty was switched off, or nobody had it at the deadline."""
+    """Returns None if the duty was switched off, or no guard had it at the deadline."""
     entry = _find_responsible_entry(timer, timer.deadline_at)
     if entry is None or not _is_duty_required(timer):
         return None

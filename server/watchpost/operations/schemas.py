@@ -80,4 +80,4 @@ class LiveOps(OutputSchema):
     unattended_shifts: list[UnattendedShift] = Field(description="Started, with no check-in")
     alerts: list[AlertOut] = Field(description="Unclosed emergencies, then the latest open alerts")
     open_alert_count: int
-    is_supervisor_connected: bool = Field(description="Somebody on duty has the app open")
+    is_supervisor_connected: bool = Field(description="An on-duty planner is connected")
