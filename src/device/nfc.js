@@ -38,7 +38,7 @@ export function createNfc() {
     await runningCancellation;
     if (!isStarted) await NfcManager.start();
     isStarted = true;
-    // A request that nobody awaits would keep the reader busy and make the next one fail.
+    // An unawaited request would keep the reader busy and make the next one fail.
     if (!isReadRequested) return null;
     try {
       const options = Platform.OS === 'ios' ? { alertMessage: prompt } : ANDROID_OPTIONS;

@@ -40,7 +40,7 @@ class Draft:
 
 
 def create_draft(records: SiteRecords, revision: int | None) -> Draft:
-    """Writes in the company's language, whoever asks."""
+    """Writes in the company's language, regardless of the caller's."""
     formatter = PeriodFormatter(records.period, records.company.zone)
     with force_locale(records.company.language):
         content = Content(

@@ -49,7 +49,7 @@ def announce_changes(actor_id: UUID, changes: Sequence[ShiftChange]) -> None:
 
 
 def emit_shift_changed(states: Sequence[ShiftValues]) -> None:
-    """Reaches the planners, and whoever can see a shift in one of `states`."""
+    """Reaches the planners, and each user who can see a shift in one of `states`."""
     published_states = [values for values in states if not values.is_draft]
     site_ids = {values.site_id for values in published_states}
     guard_ids = {values.guard_id for values in published_states}

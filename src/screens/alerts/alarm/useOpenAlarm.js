@@ -1,7 +1,7 @@
 import { useOfflineSnapshot } from '../../../hooks/useOfflineSnapshot';
 import { useOutbox } from '../../../hooks/useOutbox';
 
-/** The guard's latest alarm that nobody has closed. Without one, `alarmId` is undefined. */
+/** The guard's latest alarm that is not closed. Without one, `alarmId` is undefined. */
 export function useOpenAlarm() {
   const { items } = useOutbox();
   const { data: snapshot } = useOfflineSnapshot();
