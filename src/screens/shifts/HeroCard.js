@@ -15,7 +15,7 @@ import { NextActionButton } from './NextActionButton';
 import { SharingNotice } from './SharingNotice';
 import { ShiftStatusPill } from './ShiftStatusPill';
 
-/** The current or next shift, with the one thing to do next. */
+/** The current or next shift, with its next action. */
 export function HeroCard({ nextAction, duty, currentTime }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
